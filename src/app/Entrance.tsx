@@ -1,0 +1,1 @@
+export { PhoneNavigator as Entrance } from './PhoneNavigator';

@@ -1,0 +1,32 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import MapIcon from 'lucide-react-native/icons/map';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MapScreen } from '@/features/map';
+import { Dock } from '@/shared/components/Dock';
+import type { TabRoutes } from '@/shared/navigation/routes';
+
+import { screenLayout } from './screen-layout';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+export function TabNavigator(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={screenLayout}
+      tabBar={(props) => <Dock {...props} centre={null} />}
+    >
+      <Tabs.Screen
+        name="Map"
+        component={MapScreen}
+        options={{
+          title: t('common.tabs.map'),
+          tabBarIcon: ({ color, size }) => <MapIcon color={color} size={size} />,
+        }}
+      />
+    </Tabs.Navigator>
+  );
+}

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { type AlertProgress, alertProgressSchema } from './alert.ts';
+import { alertProgressSchema } from './alert.ts';
 import { latLonSchema } from './geo.ts';
 import { LIMITS } from './limits.ts';
 import { idSchema, instantSchema } from './wire.ts';
@@ -57,8 +57,8 @@ export function encodeAlertRequest(request: AlertRequest): string {
   );
 }
 
-export const alertReplySchema = alertProgressSchema;
-export type AlertReply = AlertProgress;
+export const alertReplySchema = alertProgressSchema.extend({ server_time: instantSchema });
+export type AlertReply = z.infer<typeof alertReplySchema>;
 
 /** What `GET /functions/v1/alerts` answers to anyone, and a harbour's login page does not. */
 export const probeReplySchema = z.object({ vigiamar: z.literal(true) });

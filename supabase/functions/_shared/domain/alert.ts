@@ -32,7 +32,7 @@ export type CloseReason = z.infer<typeof closeReasonSchema>;
 export const alertFixSchema = latLonSchema.extend({ at: instantSchema, accuracy_m: z.number().nullable() });
 export type AlertFix = z.infer<typeof alertFixSchema>;
 
-/** How far an alert has come, by the server's clock. It is also the alerts function's reply. */
+/** How far an alert has come, by the server's clock. */
 export const alertProgressSchema = z.object({
   id: idSchema,
   kind: alertKindSchema,

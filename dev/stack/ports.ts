@@ -1,0 +1,34 @@
+export const LOOPBACK = '127.0.0.1';
+
+/** `npm run dev` and the tests have a stack each, so that a test run never wipes the demo's data. */
+export const DEMO_BASE_PORT = 54321;
+const TEST_BASE_PORT = 54421;
+
+export interface Ports {
+  /** Supabase takes this port and the nine after it. */
+  supabase: number;
+  smtp: number;
+  /** The push fake, the captured messages and their page. */
+  senders: number;
+  app: number;
+}
+
+export function ports(): Ports {
+  const base = Number(process.env.VIGIAMAR_PORT || TEST_BASE_PORT);
+  if (!Number.isInteger(base) || base < 1024 || base > 65500) {
+    throw new Error('Set VIGIAMAR_PORT to a port between 1024 and 65500, or leave it unset.');
+  }
+  return { supabase: base, smtp: base + 10, senders: base + 11, app: base + 12 };
+}
+
+export function localUrl(port: number): string {
+  return `http://${LOOPBACK}:${port}`;
+}
+
+/** Seeding and tests create logins and wipe data, so they never touch a server elsewhere. */
+export function assertLoopback(url: string): void {
+  const { hostname } = new URL(url);
+  if (![LOOPBACK, 'localhost', '[::1]'].includes(hostname)) {
+    throw new Error(`Seeding and tests need a Supabase on this computer, and ${hostname} is not loopback.`);
+  }
+}

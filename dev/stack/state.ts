@@ -1,0 +1,66 @@
+import { createHash } from 'node:crypto';
+import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+
+import { PROJECT_ROOT } from '../../tools/command-line';
+import { assertLoopback, ports } from './ports';
+import type { SupabaseAddress } from './supabase-cli';
+
+export interface Sources {
+  /** A hash of each migration, in order. */
+  migrations: string[];
+  /** One hash of the functions, their settings and config.toml. */
+  functions: string;
+}
+
+/** What the local Supabase was last started with. Test workers read its address from here. */
+export interface StackState extends Sources {
+  address: SupabaseAddress;
+}
+
+const stateFile = (): string => join(PROJECT_ROOT, '.cache/stack', `${ports().supabase}.json`);
+
+export function readState(): StackState | null {
+  return existsSync(stateFile()) ? JSON.parse(readFileSync(stateFile(), 'utf8')) : null;
+}
+
+export function writeState(state: StackState): void {
+  mkdirSync(dirname(stateFile()), { recursive: true });
+  writeFileSync(stateFile(), JSON.stringify(state));
+}
+
+/** Makes the next start rebuild the database. */
+export function forgetState(): void {
+  rmSync(stateFile(), { force: true });
+}
+
+/** The local Supabase's address and keys. Every helper gets them here, so none can reach another server. */
+export function localSupabase(): SupabaseAddress {
+  const address = readState()?.address;
+  if (!address) throw new Error('Start the local stack first, with `npm run stack -- up`.');
+  assertLoopback(address.url);
+  assertLoopback(address.databaseUrl);
+  return address;
+}
+
+function filesIn(folder: string): string[] {
+  const root = join(PROJECT_ROOT, 'supabase', folder);
+  const names = existsSync(root) ? readdirSync(root, { recursive: true, encoding: 'utf8' }) : [];
+  return names
+    .sort()
+    .map((name) => join(root, name))
+    .filter((file) => !file.endsWith('.test.ts') && statSync(file).isFile());
+}
+
+function hashOf(files: string[]): string {
+  const hash = createHash('sha1');
+  for (const file of files.filter(existsSync)) hash.update(file).update(readFileSync(file));
+  return hash.digest('hex');
+}
+
+export function currentSources(): Sources {
+  return {
+    migrations: filesIn('migrations').map((file) => hashOf([file])),
+    functions: hashOf([...filesIn('functions'), join(PROJECT_ROOT, 'supabase/config.toml')]),
+  };
+}

@@ -1,0 +1,36 @@
+import type { SupabaseClient } from '@supabase/supabase-js';
+
+export interface ServerSettings {
+  url: string;
+  secretKey: string;
+}
+
+export function serverSettings(): ServerSettings {
+  const url = process.env.EXPO_PUBLIC_SUPABASE_URL?.trim();
+  const secretKey = process.env.SUPABASE_SECRET_KEY?.trim();
+  if (!url || !/^https?:\/\//i.test(url) || !URL.canParse(url)) {
+    throw new Error("Set EXPO_PUBLIC_SUPABASE_URL in .env to your Supabase project's https:// address.");
+  }
+  if (!secretKey || secretKey.startsWith('sb_publishable_')) {
+    throw new Error("Set SUPABASE_SECRET_KEY in .env to your Supabase project's secret key.");
+  }
+  return { url, secretKey };
+}
+
+/** A client with the secret key. The SDK loads here, so that commands which need no server start fast. */
+export async function connect(): Promise<SupabaseClient> {
+  const { url, secretKey } = serverSettings();
+  const { createNodeClient } = await import('../node-client');
+  return createNodeClient(url, secretKey);
+}
+
+type Reply<Data> = { data: Data; error: null } | { data: unknown; error: { message: string } };
+
+/** The data of an SDK reply, or an error that reads "Could not <action>: <cause>." */
+export function dataOf<Data>(reply: Reply<Data>, action: string): Data {
+  if (reply.error === null) return reply.data;
+  const cause = /fetch failed|failed to send a request/i.test(reply.error.message)
+    ? `${serverSettings().url} does not answer`
+    : reply.error.message.replace(/\s+/g, ' ').replace(/\.$/, '').slice(0, 300);
+  throw new Error(`Could not ${action}: ${cause}.`);
+}

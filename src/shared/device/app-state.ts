@@ -1,0 +1,13 @@
+import { AppState } from 'react-native';
+
+/** iOS says "inactive" at launch and under a system dialog. The user is still there. */
+export function isInForeground(): boolean {
+  return AppState.currentState !== 'background';
+}
+
+export function onForegroundChange(listener: (inForeground: boolean) => void): () => void {
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active' || state === 'background') listener(state === 'active');
+  });
+  return () => subscription.remove();
+}

@@ -1,0 +1,4 @@
+import { location } from './location';
+import { shareLocation } from './location-sharing';
+
+export const backgroundLocation = shareLocation(location);

@@ -1,0 +1,15 @@
+import NetInfo from '@react-native-community/netinfo';
+
+// Left alone, NetInfo polls a Google address. The outbox probes our own server instead.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+/** Calls back when the phone gains a link or changes to another. A hint to try, never a reason not to. */
+export function onReconnect(listener: () => void): () => void {
+  let previous: string | undefined;
+  return NetInfo.addEventListener(({ type, isConnected, isInternetReachable }) => {
+    const link = `${type} ${isConnected} ${isInternetReachable === true}`;
+    const changed = previous !== undefined && link !== previous;
+    previous = link;
+    if (changed && isConnected !== false) listener();
+  });
+}

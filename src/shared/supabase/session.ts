@@ -1,0 +1,165 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Keychain } from '@/shared/device/keychain';
+import { warn } from '@/shared/warn';
+
+import { toSignIn, withAuthService } from './auth-service';
+import { type Connection, LONGEST_TIMEOUT_MS } from './connection';
+import { isRefusal, ServerError, unreachable } from './server-error';
+import { type Account, readSignIn, type SignIn, writeSignIn } from './stored-sign-in';
+
+/** `lapsed`: the auth service ended the sign-in. The account, its queue and its SOS button stay. */
+export type SessionState =
+  | { status: 'restoring' | 'signed_out'; account: null }
+  | { status: 'signed_in' | 'lapsed'; account: Account };
+
+export interface Session {
+  state: StoreApi<SessionState>;
+  /** Reads the keychain, and keeps trying if it cannot. Never rejects and never uses the network. */
+  restore(): Promise<void>;
+  /** Says who was last signed in, for as long as the keychain cannot. */
+  presume(account: Account | null): void;
+  /** A live token, of `accountId` if one is given. `rejected` is one that the server just turned down. */
+  accessToken(wanted?: { accountId?: string; rejected?: string }): Promise<string>;
+  /** Drops a refresh that may be hanging on a link that is gone. */
+  abandonRefresh(): void;
+  /** Replaces the sign-in, and returns the one before. */
+  replace(next: SignIn | null): Promise<SignIn | null>;
+}
+
+const EXPIRY_MARGIN_MS = 30_000;
+const KEYCHAIN_RETRY_MS = 2000;
+
+/** The auth service's words for a refresh token that will never work again. */
+const FINAL_REJECTIONS = [
+  'refresh_token_not_found',
+  'refresh_token_already_used',
+  'session_not_found',
+  'session_expired',
+  'user_not_found',
+  'user_banned',
+  'validation_failed',
+];
+
+export function createSession(connection: Connection, keychain: Keychain): Session {
+  const { clock } = connection;
+  const state = createStore<SessionState>(() => ({ status: 'restoring', account: null }));
+  /** Undefined until the keychain has been read. */
+  let signIn: SignIn | null | undefined;
+  let stored: typeof signIn;
+  let reading: Promise<void> | undefined;
+  let writing = Promise.resolve();
+  let callOffRetry: (() => void) | undefined;
+  let refresh: { controller: AbortController; done: Promise<void> } | undefined;
+
+  function hold(next: SignIn | null): void {
+    signIn = next;
+    const shown: SessionState = next
+      ? { status: next.refreshToken ? 'signed_in' : 'lapsed', account: next.account }
+      : { status: 'signed_out', account: null };
+    if (JSON.stringify(shown) !== JSON.stringify(state.getState())) state.setState(shown, true);
+  }
+
+  function retryLater(action: () => Promise<void>): (cause: unknown) => void {
+    return (cause) => {
+      warn('The keychain is unavailable')(cause);
+      callOffRetry?.();
+      callOffRetry = clock.after(KEYCHAIN_RETRY_MS, () => void action());
+    };
+  }
+
+  async function restore(): Promise<void> {
+    if (signIn !== undefined) return;
+    reading ??= readSignIn(keychain)
+      .then((found) => {
+        if (signIn === undefined) hold((stored = found));
+      }, retryLater(restore))
+      .finally(() => (reading = undefined));
+    await reading;
+  }
+
+  function save(): Promise<void> {
+    writing = writing
+      .then(async () => {
+        const latest = signIn ?? null;
+        await writeSignIn(keychain, latest);
+        stored = latest;
+      })
+      .catch(retryLater(save));
+    return writing;
+  }
+
+  async function replace(next: SignIn | null): Promise<SignIn | null> {
+    const before = signIn ?? null;
+    hold(next);
+    await save();
+    return before;
+  }
+
+  async function renew(old: SignIn, ownToken: string, signal: AbortSignal): Promise<void> {
+    // Another tab of the console may have moved on, and a token two generations old ends the sign-in.
+    const shared =
+      stored === old ? await readSignIn(keychain).catch(warn('The keychain is unavailable')) : null;
+    const token = (shared?.account.id === old.account.id && shared.refreshToken) || ownToken;
+    const next = await withAuthService(
+      connection,
+      async (auth) =>
+        toSignIn((await auth.refreshSession({ refresh_token: token })).data.session, clock.now()),
+      { timeoutMs: LONGEST_TIMEOUT_MS, signal },
+    ).catch((error: unknown): SignIn => {
+      if (!isRefusal(error)) throw error;
+      if (!FINAL_REJECTIONS.includes(error.code)) throw new ServerError('unreachable', 'server_trouble');
+      return { account: old.account, refreshToken: null, access: null };
+    });
+    if (signIn === old) await replace(next);
+  }
+
+  function liveSignIn(accountId: string | undefined): { held: SignIn; refreshToken: string } {
+    if (signIn === undefined) throw unreachable();
+    if (!signIn?.refreshToken || (accountId && accountId !== signIn.account.id)) {
+      throw new ServerError('signed_out');
+    }
+    return { held: signIn, refreshToken: signIn.refreshToken };
+  }
+
+  function abandonRefresh(): void {
+    refresh?.controller.abort();
+    refresh = undefined;
+  }
+
+  return {
+    state,
+    restore,
+    abandonRefresh,
+
+    replace(next) {
+      abandonRefresh();
+      return replace(next);
+    },
+
+    presume(account) {
+      if (signIn !== undefined) return;
+      state.setState(account ? { status: 'signed_in', account } : { status: 'signed_out', account }, true);
+    },
+
+    async accessToken({ accountId, rejected } = {}) {
+      await restore();
+      const { held, refreshToken } = liveSignIn(accountId);
+      const { access } = held;
+      if (access && access.token !== rejected && access.expiresAt - EXPIRY_MARGIN_MS > clock.now()) {
+        return access.token;
+      }
+      if (!refresh) {
+        const controller = new AbortController();
+        const done = renew(held, refreshToken, controller.signal).finally(() => {
+          if (refresh?.controller === controller) refresh = undefined;
+        });
+        refresh = { controller, done };
+      }
+      await refresh.done;
+      const renewed = liveSignIn(held.account.id).held.access;
+      if (!renewed) throw unreachable();
+      return renewed.token;
+    },
+  };
+}

@@ -1,1 +1,3 @@
+export { alarm } from './text/alarm';
 export { common } from './text/common';
+export { delivery } from './text/delivery';

@@ -17,6 +17,8 @@ export type PushToken = z.infer<typeof pushTokenSchema>;
 
 export const ALERT_NOTICE_KINDS = [
   'alert_raised',
+  /** The first current position of an SOS that went out without one. */
+  'alert_located',
   'alert_unanswered',
   'alert_acknowledged',
   'alert_cancelled',

@@ -3,16 +3,18 @@ import { dirname, join } from 'node:path';
 
 import { Argument, program } from 'commander';
 
+import { PROJECT_ROOT } from '../command-line';
+import { baseTileFiles } from './base-tiles';
 import { imageFiles } from './images';
 import { sirenFiles } from './siren';
 
-const GENERATORS = { images: imageFiles, siren: sirenFiles };
+const GENERATORS = { chart: baseTileFiles, images: imageFiles, siren: sirenFiles };
 const KINDS = Object.keys(GENERATORS);
 
 async function generate(kinds: (keyof typeof GENERATORS)[]): Promise<void> {
   for (const kind of kinds) {
     for (const [name, bytes] of Object.entries(await GENERATORS[kind]())) {
-      const path = join(__dirname, '../../assets', name);
+      const path = join(PROJECT_ROOT, 'assets', name);
       await mkdir(dirname(path), { recursive: true });
       await writeFile(path, bytes);
       console.log(`assets/${name}  ${Math.ceil(bytes.length / 1000)} kB`);

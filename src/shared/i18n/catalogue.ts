@@ -1,3 +1,4 @@
 export { alarm } from './text/alarm';
+export { chart } from './text/chart';
 export { common } from './text/common';
 export { delivery } from './text/delivery';

@@ -1,0 +1,31 @@
+import Constants from 'expo-constants';
+
+import { cacheUri, fileExists, writeFile } from '@/shared/device/files';
+
+import type { Tile } from '../types';
+import { packedTileOf } from './pack';
+import { openPack } from './packs';
+import { paintTile } from './paint';
+
+/** Each release has its own folder, since it may draw the coast differently. */
+export function baseFolder(): string {
+  return cacheUri(`chart-${Constants.expoConfig?.version}`);
+}
+
+let lastTurn = Promise.resolve();
+
+/** Gives each tile a turn of the event loop to itself, so that a press is handled before the next is drawn. */
+function nextTurn(): Promise<void> {
+  lastTurn = lastTurn.then(() => new Promise((resolve) => setTimeout(resolve)));
+  return lastTurn;
+}
+
+export async function loadBaseTile(tile: Tile): Promise<string> {
+  const uri = `${baseFolder()}/${tile.z}/${tile.x}/${tile.y}`;
+  if (fileExists(uri)) return uri;
+  const pack = await openPack(packedTileOf(tile).z);
+  await nextTurn();
+  // An earlier turn may have drawn the same tile.
+  if (!fileExists(uri)) writeFile(uri, paintTile(pack, tile));
+  return uri;
+}

@@ -1,0 +1,12 @@
+export { Chart } from './Chart';
+export { tilesInView } from './projection';
+export type {
+  ChartArea,
+  ChartHandle,
+  ChartLine,
+  ChartMarker,
+  ChartProps,
+  ChartView,
+  Tile,
+  TileSource,
+} from './types';

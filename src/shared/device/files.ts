@@ -1,0 +1,30 @@
+import { Asset } from 'expo-asset';
+import { File, Paths } from 'expo-file-system';
+
+/** The bytes of a file imported from assets/. */
+export async function readBundledFile(asset: number): Promise<Uint8Array> {
+  const { localUri, uri } = await Asset.fromModule(asset).downloadAsync();
+  return new File(localUri ?? uri).bytes();
+}
+
+/** A place that the system may empty when storage runs low. */
+export function cacheUri(path: string): string {
+  return Paths.join(Paths.cache, path);
+}
+
+/** A place that stays until the app is removed. */
+export function documentUri(path: string): string {
+  return Paths.join(Paths.document, path);
+}
+
+export function fileExists(uri: string): boolean {
+  return new File(uri).exists;
+}
+
+/** The file gets its name only once it is whole, so no reader meets half of it. Makes its folders. */
+export function writeFile(uri: string, content: Uint8Array | string): void {
+  const draft = new File(`${uri}.part`);
+  draft.create({ intermediates: true, overwrite: true });
+  draft.write(content);
+  draft.moveSync(new File(uri), { overwrite: true });
+}

@@ -1,0 +1,34 @@
+import { defineText } from '../define-text';
+
+export const chart = defineText({
+  en: {
+    label: 'Chart',
+    credit: '© OpenStreetMap · Not for navigation',
+    noCoast: 'The coastline did not load. Trying again…',
+    noKey: {
+      title: 'No chart in this version',
+      message:
+        'It was built without a Maps key. SOS and positions still work. Ask your provider for an update.',
+    },
+  },
+  es: {
+    label: 'Carta',
+    credit: '© OpenStreetMap · No válida para navegar',
+    noCoast: 'No se ha cargado la costa. Reintentando…',
+    noKey: {
+      title: 'Esta versión no tiene carta',
+      message:
+        'Se creó sin clave de Maps. El SOS y las posiciones funcionan. Pide una actualización a tu proveedor.',
+    },
+  },
+  pt: {
+    label: 'Carta',
+    credit: '© OpenStreetMap · Não usar para navegar',
+    noCoast: 'A linha de costa não carregou. A tentar de novo…',
+    noKey: {
+      title: 'Esta versão não tem carta',
+      message:
+        'Foi criada sem chave do Maps. O SOS e as posições funcionam. Peça uma atualização ao seu fornecedor.',
+    },
+  },
+});

@@ -1,8 +1,8 @@
-import { createHash } from 'node:crypto';
-import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
 import { PROJECT_ROOT } from '../../tools/command-line';
+import { fingerprint, sourceFiles } from '../fingerprint';
 import { assertLoopback, ports } from './ports';
 import type { SupabaseAddress } from './supabase-cli';
 
@@ -43,24 +43,9 @@ export function localSupabase(): SupabaseAddress {
   return address;
 }
 
-function filesIn(folder: string): string[] {
-  const root = join(PROJECT_ROOT, 'supabase', folder);
-  const names = existsSync(root) ? readdirSync(root, { recursive: true, encoding: 'utf8' }) : [];
-  return names
-    .sort()
-    .map((name) => join(root, name))
-    .filter((file) => !file.endsWith('.test.ts') && statSync(file).isFile());
-}
-
-function hashOf(files: string[]): string {
-  const hash = createHash('sha1');
-  for (const file of files.filter(existsSync)) hash.update(file).update(readFileSync(file));
-  return hash.digest('hex');
-}
-
 export function currentSources(): Sources {
   return {
-    migrations: filesIn('migrations').map((file) => hashOf([file])),
-    functions: hashOf([...filesIn('functions'), join(PROJECT_ROOT, 'supabase/config.toml')]),
+    migrations: sourceFiles('supabase/migrations').map((file) => fingerprint([file])),
+    functions: fingerprint(sourceFiles('supabase/functions', 'supabase/config.toml')),
   };
 }

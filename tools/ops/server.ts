@@ -1,16 +1,15 @@
 import type { SupabaseClient } from '@supabase/supabase-js';
 
+import { readProjectUrl } from '../public-settings';
+
 export interface ServerSettings {
   url: string;
   secretKey: string;
 }
 
 export function serverSettings(): ServerSettings {
-  const url = process.env.EXPO_PUBLIC_SUPABASE_URL?.trim();
+  const url = readProjectUrl(process.env);
   const secretKey = process.env.SUPABASE_SECRET_KEY?.trim();
-  if (!url || !/^https?:\/\//i.test(url) || !URL.canParse(url)) {
-    throw new Error("Set EXPO_PUBLIC_SUPABASE_URL in .env to your Supabase project's https:// address.");
-  }
   if (!secretKey || secretKey.startsWith('sb_publishable_')) {
     throw new Error("Set SUPABASE_SECRET_KEY in .env to your Supabase project's secret key.");
   }

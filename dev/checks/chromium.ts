@@ -1,0 +1,26 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+import { SUPABASE_TEST_HOST } from './test-build';
+import { LOOPBACK, ports } from '../stack/ports';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const onPath = NAMES.flatMap((name) =>
+  (process.env.PATH ?? '').split(delimiter).map((bin) => join(bin, name)),
+);
+
+export const launchOptions = {
+  executablePath: (process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : onPath).find(existsSync),
+  args: [
+    '--disable-gpu',
+    '--disable-quic',
+    // No other name resolves, so a page that needed an outside host would fail its test.
+    `--host-resolver-rules=MAP ${SUPABASE_TEST_HOST} ${LOOPBACK}:${ports().supabase}, MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK}`,
+  ],
+};
+
+export function requireChromium(): void {
+  if (!launchOptions.executablePath) {
+    throw new Error('Install Chromium and put it on PATH, or set CHROMIUM_PATH to the browser.');
+  }
+}

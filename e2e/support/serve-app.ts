@@ -1,0 +1,31 @@
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
+import { createServer } from 'node:http';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import sirv from 'sirv';
+
+import { requireChromium } from '../../dev/checks/chromium';
+import { testBuild } from '../../dev/checks/test-build';
+import { startStack } from '../../dev/stack/lifecycle';
+import { listen } from '../../dev/stack/listen';
+import { ports } from '../../dev/stack/ports';
+
+/** Serves the release export as an operator would: plain files, copied out of the checkout. */
+async function serveExport() {
+  const built = await testBuild('web');
+  const site = mkdtempSync(join(tmpdir(), 'vigiamar-site-'));
+  cpSync(built, site, { recursive: true, filter: (file) => !file.endsWith('.map') });
+  const server = await listen(createServer(sirv(site, { single: true, etag: true })), ports().app);
+  return () => server.close().then(() => rmSync(site, { recursive: true }));
+}
+
+export default async function setup() {
+  requireChromium();
+  const stack = await startStack({ wipe: 'if-stopped' });
+  const stopServing = await serveExport().catch(async (error) => {
+    await stack.stop();
+    throw error;
+  });
+  return () => Promise.all([stopServing(), stack.stop()]);
+}

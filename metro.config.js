@@ -4,4 +4,8 @@ const config = getDefaultConfig(__dirname);
 // expo-sqlite's web build is WebAssembly, and the chart's base tiles come in packs.
 config.resolver.assetExts.push('wasm', 'pack');
 
+// Metro caches modules with the settings already written in, so a build could get an earlier build's server.
+const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_SUPABASE_'));
+config.cacheVersion = JSON.stringify(settings.sort());
+
 module.exports = config;

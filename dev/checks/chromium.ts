@@ -6,7 +6,7 @@ import { LOOPBACK, ports } from '../stack/ports';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const onPath = NAMES.flatMap((name) =>
-  (process.env.PATH ?? '').split(delimiter).map((bin) => join(bin, name)),
+  (process.env.PATH ?? '').split(delimiter).map((bin: string) => join(bin, name)),
 );
 
 export const launchOptions = {

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { exportApp } from '../../tools/build/export-app';
 import { PROJECT_ROOT } from '../../tools/command-line';
 import { fingerprint, sourceFiles } from '../fingerprint';
-import { localSupabase } from '../stack/state';
+import { readState } from '../stack/state';
 
 /** The tests' browser maps this name to the local stack, so one export and Metro's cache serve every port. */
 export const SUPABASE_TEST_HOST = 'supabase.localhost';
@@ -21,7 +21,8 @@ export async function testBuild(target: keyof typeof TARGETS): Promise<string> {
   const output = join(PROJECT_ROOT, '.cache/export', target);
   const settings = {
     EXPO_PUBLIC_SUPABASE_URL: `http://${SUPABASE_TEST_HOST}`,
-    EXPO_PUBLIC_SUPABASE_KEY: localSupabase().publishableKey,
+    // Tests that only read the bundles can run before any stack has.
+    EXPO_PUBLIC_SUPABASE_KEY: readState()?.address.publishableKey ?? 'sb_publishable_unused',
   };
   const stamp = JSON.stringify([fingerprint(sourceFiles(...APP_SOURCES)), settings]);
   const stampFile = `${output}.json`;

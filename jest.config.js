@@ -1,0 +1,22 @@
+function phone(platform) {
+  const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    displayName: platform,
+    roots: ['<rootDir>/src'],
+    testMatch: ['<rootDir>/src/**/*.test.ts?(x)'],
+    testEnvironment: '<rootDir>/test/jest/environment.js',
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: [
+      ...preset.setupFiles,
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/jest/setup.ts',
+    ],
+    moduleNameMapper: {
+      '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      ...preset.moduleNameMapper,
+    },
+  };
+}
+
+module.exports = { projects: [phone('ios'), phone('android')], testTimeout: 60_000 };

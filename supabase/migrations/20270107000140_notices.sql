@@ -76,10 +76,11 @@ begin
   return made;
 end $$;
 
+-- Starts afresh whatever has failed or waits for a retry. A delivery in flight has no problem, and is left alone.
 create function private.resend(notice_id uuid) returns void
 language sql set search_path = '' as $$
   update public.deliveries d set state = 'queued', problem = null, attempts = 0, queued_at = now(), due_at = now()
-  where d.notice_id = resend.notice_id and d.state in ('failed', 'not_configured');
+  where d.notice_id = resend.notice_id and d.problem is not null;
 $$;
 
 create function private.delivery_json(notice_id uuid) returns jsonb

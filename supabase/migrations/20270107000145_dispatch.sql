@@ -66,7 +66,7 @@ begin
   end if;
 
   with taken as (
-    update public.deliveries d set attempts = d.attempts + 1, due_at = now() + lease
+    update public.deliveries d set attempts = d.attempts + 1, due_at = now() + lease, problem = null
     where d.notice_id = any (due) and d.channel = claim_deliveries.channel
     returning d.notice_id, d.attempts
   )

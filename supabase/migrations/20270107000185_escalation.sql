@@ -30,7 +30,7 @@ begin
   )
   insert into public.deliveries as d (notice_id, channel)
   select due.id, 'push' from due where due.user_id is not null
-  on conflict (notice_id, channel) do update set state = 'queued', attempts = 0, due_at = now() where d.state <> 'queued';
+  on conflict (notice_id, channel) do update set state = 'queued', problem = null, attempts = 0, due_at = now() where d.state <> 'queued';
   get diagnostics repeated = row_count;
   return repeated;
 end $$;

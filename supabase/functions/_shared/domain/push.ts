@@ -10,7 +10,7 @@ export type PushChannel = keyof typeof PUSH_CHANNELS;
 export const SIREN_SOUND = 'siren.wav';
 
 export const pushTokenSchema = z.object({
-  token: z.string().min(1).max(1024),
+  token: z.string().regex(/^[!-~]{1,1024}$/),
   platform: z.enum(['ios', 'android']),
 });
 export type PushToken = z.infer<typeof pushTokenSchema>;

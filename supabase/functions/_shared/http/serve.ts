@@ -29,6 +29,7 @@ export function serve(handlers: { GET?: Handler; POST?: Handler }): void {
   Deno.serve(async (request) => {
     const response = await answer(request, byMethod.get(request.method));
     response.headers.set('Access-Control-Allow-Origin', '*');
+    if (!response.headers.has('Cache-Control')) response.headers.set('Cache-Control', 'no-store');
     return response;
   });
 }

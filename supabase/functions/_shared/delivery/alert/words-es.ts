@@ -1,0 +1,66 @@
+import type { AlertWords } from './words-en.ts';
+
+export const es: AlertWords = {
+  sosFrom: (who) => `SOS de ${who}`,
+  sosNearby: 'SOS cerca de ti',
+  yourSos: 'Tu SOS',
+  yourReport: 'Tu aviso',
+  danger: { person: 'Aviso de persona en peligro', vessel: 'Aviso de embarcación en peligro' },
+  nearYou: 'cerca de ti',
+  someone: 'un navegante',
+  team: 'El equipo de rescate',
+  reasons: {
+    rescued: 'rescate completado',
+    false_alarm: 'falsa alarma',
+    handed_over: 'traspaso al centro oficial de salvamento',
+    duplicate: 'duplicado de otra alerta',
+    search_ended: 'búsqueda finalizada',
+    other: 'otro motivo',
+  },
+
+  titles: {
+    received: 'recibido en el servidor',
+    located: 'posición recibida',
+    unanswered: 'nadie lo ha confirmado aún',
+    acknowledged: 'el equipo de rescate lo ha visto',
+    cancelled: 'cancelado',
+    closed: (reason) => `cerrado por el equipo de rescate (${reason})`,
+    reopened: 'reabierto',
+    anotherOpen: 'sigue abierto otro SOS',
+  },
+
+  needsHelp: (who) => `${who} pide ayuda en la mar.`,
+  vesselNeedsHelp: 'Una embarcación a menos de 20 millas pide ayuda.',
+  dangerNearby: 'Alguien ha avisado de un peligro a menos de 20 millas de ti.',
+  reportedBy: (who) => `${who} avisa de que hay alguien en peligro.`,
+  notYetAcknowledged:
+    'El equipo de rescate aún no lo ha confirmado. Si puedes, llama por el canal 16 de VHF.',
+  callNow: 'Nadie lo ha confirmado aún: llama ahora.',
+  acknowledgeNow: 'Este correo se repite cada 2 minutos hasta que un operador lo confirme.',
+  acknowledged: (team) => `${team} ha visto la alerta. Sigue abierta.`,
+  saysSafe: (who) => `${who} ha pulsado «Estoy a salvo» y ha cancelado el SOS.`,
+  noLongerNeeded: 'Quien lo envió lo ha cancelado.',
+  youCancelled: 'Estamos comunicando la cancelación a todos los avisados.',
+  anotherOpen: 'Este SOS ha finalizado, pero sigue abierto otro de la misma persona.',
+  closed: (team, reason) => `${team} ha cerrado la alerta: ${reason}.`,
+  closedIsNotSafe: 'Esto no significa que todos estén a salvo.',
+  stillNeedHelp: 'Si aún necesitas ayuda, dilo en la app o llama por el canal 16 de VHF.',
+  reopened: 'El equipo de rescate ha reabierto la alerta. Sigue haciendo falta ayuda.',
+
+  testFrom: (who) => `${who} está probando su SOS`,
+  testMeaning: 'Es solo una prueba: nadie está en peligro y no se ha movilizado a nadie.',
+  ownTest: 'Tu prueba ha llegado a este móvil',
+
+  labels: {
+    raised: 'Activado',
+    received: 'Recibido',
+    ended: 'Finalizado',
+    vessel: 'Embarcación',
+    aboard: 'Personas a bordo',
+    phone: 'Teléfono',
+    note: 'Nota',
+    teamNote: 'Nota del equipo de rescate',
+    open: 'Abrir la alerta',
+    console: 'Abrir la consola',
+  },
+};

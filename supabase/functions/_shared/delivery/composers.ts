@@ -1,0 +1,10 @@
+import { ALERT_NOTICE_KINDS } from '../domain/push.ts';
+import { alertComposer } from './alert/composer.ts';
+import { invitationComposer } from './invitation.ts';
+import type { Composer } from './notice.ts';
+
+/** A composer for each row of private.notice_kinds. */
+export const COMPOSERS: Partial<Record<string, Composer>> = {
+  ...Object.fromEntries(ALERT_NOTICE_KINDS.map((kind) => [kind, alertComposer])),
+  contact_invited: invitationComposer,
+};

@@ -3,14 +3,18 @@ export const LOOPBACK = '127.0.0.1';
 /** `npm run dev` and the tests have a stack each, so that a test run never wipes the demo's data. */
 export const DEMO_BASE_PORT = 54321;
 const TEST_BASE_PORT = 54421;
+/** Where a phone's development build looks for the app. */
+const METRO_PORT = 8081;
 
 export interface Ports {
   /** Supabase takes this port and the nine after it. */
   supabase: number;
   smtp: number;
-  /** The push fake, the captured messages and their page. */
+  /** The push fake, which also gives out the captured messages and takes faults. */
   senders: number;
   app: number;
+  /** The page that shows those messages. */
+  messages: number;
 }
 
 export function ports(): Ports {
@@ -18,7 +22,8 @@ export function ports(): Ports {
   if (!Number.isInteger(base) || base < 1024 || base > 65500) {
     throw new Error('Set VIGIAMAR_PORT to a port between 1024 and 65500, or leave it unset.');
   }
-  return { supabase: base, smtp: base + 10, senders: base + 11, app: base + 12 };
+  const app = base === DEMO_BASE_PORT ? METRO_PORT : base + 12;
+  return { supabase: base, smtp: base + 10, senders: base + 11, app, messages: base + 13 };
 }
 
 export function localUrl(port: number): string {

@@ -2,11 +2,10 @@ import type { LatLon } from '@domain/geo';
 import type { Language } from '@domain/language';
 import { type Browser, type BrowserContext, expect, type Page } from '@playwright/test';
 
+import { OFF_VIGO } from '../../dev/demo/waters';
 import type { Login } from '../../dev/stack';
 import { wordsIn } from './words';
 
-/** Open water west of the Cíes islands. */
-export const OFF_VIGO: LatLon = { lat: 42.2, lon: -9.05 };
 export const PHONE_SCREEN = { width: 390, height: 844 };
 export const DESK_SCREEN = { width: 1280, height: 800 };
 
@@ -72,7 +71,7 @@ export async function signInOnScreen(
 ) {
   const t = wordsIn(language);
   const passwordField = page.getByLabel(t('auth.password'), { exact: true });
-  await page.getByLabel(t('auth.email'), { exact: true }).fill(email);
+  await page.getByLabel(t('common.email'), { exact: true }).fill(email);
   await passwordField.fill(password);
   await page.getByRole('button', { name: t('auth.signIn'), exact: true }).click();
   await expect(passwordField).toBeHidden();

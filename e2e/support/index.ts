@@ -1,7 +1,8 @@
 export { expect } from '@playwright/test';
 
+export { OFF_VIGO } from '../../dev/demo/waters';
 export * from '../../dev/stack';
 export { capture } from './capture';
-export { type Device, OFF_VIGO, signInOnScreen } from './device';
+export { type Device, signInOnScreen } from './device';
 export { ALONE, test } from './fixtures';
 export { type Translate, wordsIn } from './words';

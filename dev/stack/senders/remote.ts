@@ -17,15 +17,15 @@ async function ask<Reply>(method: string, path: string, body?: unknown): Promise
   return (await reply.json()) as Reply;
 }
 
-function captured<Message>(channel: ChannelName, recipient = ''): Promise<Captured<Message>[]> {
-  return ask('GET', `captured/${channel}?recipient=${encodeURIComponent(recipient)}`);
+function captured<Message>(channel: ChannelName, recipient = '', skip = 0): Promise<Captured<Message>[]> {
+  return ask('GET', `captured/${channel}?recipient=${encodeURIComponent(recipient)}&skip=${skip}`);
 }
 
 /** The mail that the SMTP server took for an address, or for everyone, oldest first. */
-export async function mailTo(address?: string): Promise<Mail[]> {
+export async function mailTo(address?: string, skip = 0): Promise<Mail[]> {
   const { simpleParser } = await import('mailparser');
   return Promise.all(
-    (await captured<string>('mail', address)).map(async ({ message, ...receipt }) => ({
+    (await captured<string>('mail', address, skip)).map(async ({ message, ...receipt }) => ({
       ...(await simpleParser(message, { keepCidLinks: true, skipTextToHtml: true })),
       ...receipt,
       source: message,

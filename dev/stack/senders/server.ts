@@ -22,8 +22,10 @@ async function answer(channels: Channels, request: IncomingMessage): Promise<Jso
   switch (`${request.method} ${resource}`) {
     case 'POST api':
       return answerPush(channels.push, request.headers.authorization, await json(request));
-    case 'GET captured':
-      return { status: 200, body: channels[name].captured(searchParams.get('recipient')) };
+    case 'GET captured': {
+      const captured = channels[name].captured(searchParams.get('recipient'));
+      return { status: 200, body: captured.slice(Number(searchParams.get('skip'))) };
+    }
     case 'PUT faults':
       channels[name].faults.set(faultId, (await json(request)) as SenderFault);
       return { status: 200, body: null };

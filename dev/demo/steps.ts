@@ -1,0 +1,8 @@
+import type { Stop } from '../stack/timers';
+import type { Cast } from './cast';
+import { sailNearbyVessel } from './nearby-vessel';
+
+/** Runs at every start, on data that may be left from the last. One that keeps going returns its Stop. */
+export type DemoStep = (cast: Cast) => Promise<Stop | void>;
+
+export const DEMO_STEPS: DemoStep[] = [sailNearbyVessel];

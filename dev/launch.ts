@@ -23,7 +23,8 @@ function stopAtEnd(stop: Stop | void): void {
 
 /** The server that `.env` names, unless that is the local one, as it is for running `npm run ops` on the demo. */
 function ownServer(): PublicSettings | null {
-  const { EXPO_PUBLIC_SUPABASE_URL: url, EXPO_PUBLIC_SUPABASE_KEY: key } = process.env;
+  const url = process.env.EXPO_PUBLIC_SUPABASE_URL;
+  const key = process.env.EXPO_PUBLIC_SUPABASE_KEY;
   return (url || key) && url !== localUrl(ports().supabase) ? readPublicSettings(process.env) : null;
 }
 

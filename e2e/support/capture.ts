@@ -22,6 +22,8 @@ const RAW_TEXT = new RegExp(
 export interface CaptureOptions {
   /** Text that is meant to end in an ellipsis, such as a long name in a row. */
   mayTruncate?: RegExp;
+  /** In place of the usual phone or desk sizes. */
+  sizes?: { width: number; height: number }[];
 }
 
 async function seriousAxeFindings(page: Page) {
@@ -46,11 +48,11 @@ async function shoot(page: Page, size: { width: number; height: number }, path: 
  * Saves the page as screens/LANGUAGE/FILE-NAME-WIDTH.png at each size, and the whole of it where it scrolls.
  * Faults fail the test at its end, so that one run shows them all.
  */
-export async function capture(page: Page, name: string, { mayTruncate }: CaptureOptions = {}) {
+export async function capture(page: Page, name: string, options: CaptureOptions = {}) {
   const { project, file } = test.info();
   const stem = join(PROJECT_ROOT, 'screens', project.name, `${basename(file, '.ts')}-${name}`);
   const before = page.viewportSize() ?? PHONE_SCREEN;
-  const sizes = before.width > PHONE_SCREEN.width ? DESKS : PHONES;
+  const { mayTruncate, sizes = before.width > PHONE_SCREEN.width ? DESKS : PHONES } = options;
   const narrowest = Math.min(...sizes.map(({ width }) => width));
 
   for (const { width, height } of sizes) {

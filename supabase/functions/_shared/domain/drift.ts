@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { latLonSchema } from './geo.ts';
+import { idSchema, instantSchema } from './wire.ts';
 
 export const DRIFT_OBJECTS = ['person', 'raft', 'boat', 'debris'] as const;
 export const driftObjectSchema = z.enum(DRIFT_OBJECTS);
@@ -23,34 +24,32 @@ export const DRIFT_REFUSALS = [
 ] as const;
 export type DriftRefusal = (typeof DRIFT_REFUSALS)[number];
 
-const instant = z.iso.datetime({ offset: true });
-
 export const driftRequestSchema = z.object({
   /** Chosen by the caller, so that a repeated request gives the stored run and counts once. */
-  id: z.uuid(),
+  id: idSchema,
   start_lat: latLonSchema.shape.lat,
   start_lon: latLonSchema.shape.lon,
-  start_at: instant,
+  start_at: instantSchema.regex(/^[12]/),
   object_type: driftObjectSchema,
   hours: z.int().min(MIN_DRIFT_HOURS).max(MAX_DRIFT_HOURS),
   /** The incident that an operator runs it for. */
-  alert_id: z.uuid().nullish(),
+  alert_id: idSchema.nullish(),
 });
 export type DriftRequest = z.infer<typeof driftRequestSchema>;
 
-export const driftPointSchema = z.object({ t: instant, ...latLonSchema.shape });
+export const driftPointSchema = z.object({ t: instantSchema, ...latLonSchema.shape });
 export type DriftPoint = z.infer<typeof driftPointSchema>;
 
 /** A convex outline, anticlockwise, whose first corner is not repeated. It may overlap land. */
 const ringSchema = z.array(latLonSchema).min(3);
 
-export const timedAreaSchema = z.object({ t: instant, ring: ringSchema });
+export const timedAreaSchema = z.object({ t: instantSchema, ring: ringSchema });
 export type TimedArea = z.infer<typeof timedAreaSchema>;
 
 export const driftDataSchema = z.object({
   field: z.enum(['current', 'wind']),
   name: z.string(),
-  imported_at: instant,
+  imported_at: instantSchema,
   demo: z.boolean(),
 });
 export type DriftData = z.infer<typeof driftDataSchema>;
@@ -74,9 +73,9 @@ export type DriftResult = z.infer<typeof driftResultSchema>;
 export const driftRunSchema = z.object({
   ...driftRequestSchema.shape,
   ...driftResultSchema.shape,
-  alert_id: z.uuid().nullable(),
-  owner_id: z.uuid(),
+  alert_id: idSchema.nullable(),
+  owner_id: idSchema,
   source: z.enum(['user', 'rescue']),
-  created_at: instant,
+  created_at: instantSchema,
 });
 export type DriftRun = z.infer<typeof driftRunSchema>;

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { DRIFT_REFUSALS } from './drift.ts';
+
 /** Every reason for which our server says no. The app translates each. */
 export const REFUSAL_CODES = [
   'refused',
@@ -19,6 +21,7 @@ export const REFUSAL_CODES = [
   'too_many_invitations',
   'alert_ended',
   'alert_open',
+  ...DRIFT_REFUSALS,
 ] as const;
 export type RefusalCode = (typeof REFUSAL_CODES)[number];
 

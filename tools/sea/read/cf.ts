@@ -1,0 +1,77 @@
+import { span } from '../../../supabase/functions/_shared/sea/grid.ts';
+import { degreeAxis, surfaceIndices, timeAxis } from './cf-axes';
+import { identify } from './cf-names';
+import { unpackerOf } from './cf-values';
+import { type Container, textOf, type Variable } from './container';
+import { orient } from './orient';
+import { isSeabed, isWind, type Match, WIND_HEIGHT_M } from './quantities';
+import { collect, type Contents, type Reading, Unusable } from './reading';
+
+function checkWindHeight(variable: Variable): void {
+  const stated =
+    /(\d+) ?(?:m|met(?:er|re)s?|hPa|mb)\b/i.exec(textOf(variable, 'long_name')) ??
+    /(\d{2,})m?$/i.exec(variable.name);
+  if (stated && Number(stated[1]) !== WIND_HEIGHT_M)
+    throw new Unusable(`it is not the wind at ${WIND_HEIGHT_M} m`);
+}
+
+function describe(container: Container, variable: Variable, { quantity, rank }: Match): Reading {
+  if (isWind(quantity)) checkWindHeight(variable);
+  const lat = degreeAxis(container, variable, 'latitude');
+  const lon = degreeAxis(container, variable, 'longitude');
+  if (lat.dimension === lon.dimension) throw new Unusable('it is a list of points, not a grid');
+
+  const time = timeAxis(container, variable);
+  const steps = time?.values.length ?? 0;
+  if (isSeabed(quantity) ? steps > 1 : steps === 0) {
+    throw new Unusable(steps === 0 ? 'it has no time' : 'it changes with time, so it is not the seabed');
+  }
+  const axes = [time?.dimension ?? -1, lat.dimension, lon.dimension];
+  const surface = surfaceIndices(
+    container,
+    variable,
+    quantity,
+    axes.filter((axis) => axis >= 0),
+  );
+
+  const oriented = orient(
+    {
+      lats: lat.values,
+      lons: lon.values,
+      times: time && !isSeabed(quantity) ? time.values : new Float64Array(),
+      unit: textOf(variable, 'units'),
+      unpack: unpackerOf(variable),
+      read: async (block) => {
+        const ranges = [block.steps, block.rows, block.columns];
+        const wanted = surface.map((index, axis) => ranges[axes.indexOf(axis)] ?? [index, index + 1]);
+        const count = wanted.map(span);
+        return {
+          values: variable.read(
+            wanted.map(([first]) => first),
+            count,
+          ),
+          strides: axes.map((axis) => count.slice(axis + 1).reduce((all, length) => all * length, 1)),
+        };
+      },
+    },
+    quantity,
+  );
+  return {
+    ...oriented,
+    quantity,
+    rank,
+    variable: variable.name,
+    stepsTogether: variable.chunks?.[axes[0]] ?? 1,
+  };
+}
+
+/** Finds what we use in a NetCDF file of either version, by the CF conventions. */
+export function readCf(container: Container): Contents {
+  const credits = ['institution', 'source'].map((name) => textOf(container, name)).filter(Boolean);
+  const contents: Contents = { producer: [...new Set(credits)].join(', '), readings: [], skipped: [] };
+  for (const variable of container.variables) {
+    const match = variable.shape.length >= 2 && identify(variable);
+    if (match) collect(contents, variable.name, () => describe(container, variable, match));
+  }
+  return contents;
+}

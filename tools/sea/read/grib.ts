@@ -1,0 +1,148 @@
+import { fstatSync, readSync } from 'node:fs';
+
+import { wrapBearing } from '@domain/geo';
+import { evenAxis } from '../../../supabase/functions/_shared/sea/axis.ts';
+import { span } from '../../../supabase/functions/_shared/sea/grid.ts';
+import { Scratch } from '../scratch';
+import { filterGrib } from './eccodes';
+import { gridOf, identifyMessage, listMessages, type Message } from './grib-messages';
+import { type AsStored, orient } from './orient';
+import { isSeabed, type Match } from './quantities';
+import { collect, type Contents, damaged, PROJECTED, type Reading, Unusable } from './reading';
+
+interface Series extends Match {
+  /** In the file's order. */
+  messages: Message[];
+}
+
+function instant(date: string, time: string): number {
+  const stamp = date + time.padStart(4, '0');
+  return Date.parse(stamp.replace(/^(\d{4})(\d\d)(\d\d)(\d\d)(\d\d)$/, '$1-$2-$3T$4:$5Z'));
+}
+
+const validAt = (message: Message): number => instant(message.validityDate, message.validityTime);
+const runAt = (message: Message): number => instant(message.dataDate, message.dataTime);
+
+/** Of several runs' messages for one time, the newest run's. */
+function newestRuns(messages: Message[]): Message[] {
+  const best = new Map<number, Message>();
+  for (const message of messages) {
+    const rival = best.get(validAt(message));
+    if (!rival || runAt(message) > runAt(rival)) best.set(validAt(message), message);
+  }
+  return messages.filter((message) => best.get(validAt(message)) === message);
+}
+
+async function latitudesOf(path: string, message: Message): Promise<Float64Array> {
+  const [first, last] = [
+    message.latitudeOfFirstGridPointInDegrees,
+    message.latitudeOfLastGridPointInDegrees,
+  ].map(Number);
+  if (message.gridType !== 'regular_gg') return evenAxis(first, last, Number(message.Nj));
+  const lats: number[] = [];
+  const rules = `if (count == ${Number(message.count)}) { print "[distinctLatitudes%.7f!1]"; }`;
+  await filterGrib(path, rules, (line) => lats.push(Number(line)));
+  return Float64Array.from(lats).sort((one, other) => (one - other) * (last - first));
+}
+
+function longitudesOf(message: Message): Float64Array {
+  const first = Number(message.longitudeOfFirstGridPointInDegrees);
+  const way = message.iScansNegatively === '1' ? -1 : 1;
+  const width = wrapBearing(way * (Number(message.longitudeOfLastGridPointInDegrees) - first)) || 360;
+  return evenAxis(first, first + way * width, Number(message.Ni));
+}
+
+async function decode(path: string, messages: Message[], scratch: Scratch): Promise<Scratch> {
+  const print = '{ set missingValue = 1e30; print "[values%.9g!4096]"; }';
+  let filled = 0;
+  await filterGrib(
+    path,
+    messages.map(({ count }) => `if (count == ${Number(count)}) ${print}`).join('\n'),
+    (line) => {
+      const values = new Float32Array(line.split(' ').map(Number));
+      scratch.write(filled, values);
+      filled += values.length;
+    },
+  );
+  if (filled !== messages.length * Number(messages[0].Ni) * Number(messages[0].Nj)) throw damaged(path);
+  return scratch;
+}
+
+/** A message can only be decoded whole, so a series is decoded to disk when it is first read. */
+function readerOf(path: string, messages: Message[], newScratch: () => Scratch): AsStored['read'] {
+  const [{ Ni, Nj, jPointsAreConsecutive }] = messages;
+  const isByColumn = jPointsAreConsecutive === '1';
+  const [lineCount, lineLength] = (isByColumn ? [Ni, Nj] : [Nj, Ni]).map(Number);
+  let decoded: Promise<Scratch> | undefined;
+  return async ({ steps, rows, columns }) => {
+    const scratch = await (decoded ??= decode(path, messages, newScratch()));
+    const lines = isByColumn ? columns : rows;
+    const size = span(lines) * lineLength;
+    const values = new Float32Array(span(steps) * size);
+    for (let step = 0; step < span(steps); step++) {
+      scratch.read(
+        ((steps[0] + step) * lineCount + lines[0]) * lineLength,
+        values.subarray(step * size, (step + 1) * size),
+      );
+    }
+    return { values, strides: isByColumn ? [size, 1, lineLength] : [size, lineLength, 1] };
+  };
+}
+
+function describe({ messages, quantity, rank }: Series, lats: Float64Array, read: AsStored['read']): Reading {
+  const [first] = messages;
+  if (!/^regular_(ll|gg)$/.test(first.gridType)) throw new Unusable(`${PROJECTED} (it is ${first.gridType})`);
+  if (first.alternativeRowScanning === '1') throw new Unusable('its rows run in alternating directions');
+  const times = Float64Array.from(isSeabed(quantity) ? [] : messages, validAt);
+  const stored = {
+    lats,
+    lons: longitudesOf(first),
+    times,
+    unit: first.units,
+    read,
+    unpack: (value: number) => value,
+  };
+  return { ...orient(stored, quantity), quantity, rank, variable: first.shortName, stepsTogether: 1 };
+}
+
+/** ecCodes stops without a word where a file ends within the first bytes of a message. */
+function endsInStump(file: number, last: Message): boolean {
+  const end = Number(last.offset) + Number(last.totalLength);
+  const rest = Buffer.alloc(Math.max(0, Math.min(4096, fstatSync(file).size - end)));
+  readSync(file, rest, 0, rest.length, end);
+  return /GRIB|(G|GR|GRI)$/.test(rest.toString('latin1'));
+}
+
+export async function readGrib(
+  file: number,
+  path: string,
+  onClose: (close: () => void) => void,
+): Promise<Contents> {
+  const all = await listMessages(path);
+  if (all.length === 0 || endsInStump(file, all[all.length - 1])) throw damaged(path);
+  const found = new Map<string, Series>();
+  for (const message of all) {
+    const match = identifyMessage(message);
+    if (!match) continue;
+    const key = `${match.quantity} ${match.rank} ${gridOf(message)}`;
+    const series = found.get(key) ?? { ...match, messages: [] };
+    series.messages.push(message);
+    found.set(key, series);
+  }
+
+  const newScratch = (): Scratch => {
+    const scratch = new Scratch();
+    onClose(() => scratch.close());
+    return scratch;
+  };
+  const centre = all[0].centreDescription;
+  const contents: Contents = { producer: /^\d*$/.test(centre) ? '' : centre, readings: [], skipped: [] };
+  for (const series of found.values()) {
+    const messages = newestRuns(series.messages);
+    const lats = await latitudesOf(path, messages[0]);
+    collect(contents, messages[0].shortName, () =>
+      describe({ ...series, messages }, lats, readerOf(path, messages, newScratch)),
+    );
+  }
+  return contents;
+}

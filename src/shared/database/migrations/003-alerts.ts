@@ -6,5 +6,5 @@ export const alerts = `
     finished INTEGER NOT NULL,
     alert TEXT NOT NULL
   );
-  CREATE INDEX own_alerts_by_account ON own_alerts (account_id, finished, raised_at);
+  CREATE INDEX own_alerts_by_account ON own_alerts (account_id, raised_at);
 `;

@@ -1,0 +1,6 @@
+import { startSos } from '@/features/sos';
+
+/** Runs as the bundle loads, since the system may start the app for a fix and never mount a screen. */
+export function registerBackgroundWork(): void {
+  void startSos();
+}

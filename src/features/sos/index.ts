@@ -1,0 +1,1 @@
+export { sos, startSos } from './service';

@@ -39,6 +39,10 @@ export class File {
     return content;
   }
 
+  textSync(): string {
+    return Buffer.from(this.bytesSync()).toString();
+  }
+
   async bytes(): Promise<Uint8Array> {
     return this.bytesSync();
   }

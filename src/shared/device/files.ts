@@ -28,3 +28,9 @@ export function writeFile(uri: string, content: Uint8Array | string): void {
   draft.write(content);
   draft.moveSync(new File(uri), { overwrite: true });
 }
+
+/** Null where there is no such file. */
+export function readText(uri: string): string | null {
+  const file = new File(uri);
+  return file.exists ? file.textSync() : null;
+}

@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
+import { isKnownCause, useExplain } from '@/shared/i18n/useExplain';
 import { palette, radius, space, tones, touch, typeScale } from '@/shared/theme';
 
 import { Text } from './Text';
@@ -10,7 +11,7 @@ interface Props<Values extends FieldValues, Parsed> extends TextInputProps {
   control: Control<Values, unknown, Parsed>;
   name: FieldPath<Values>;
   label: string;
-  /** What to say when the form's rules refuse this field. Without it, the error's own message shows. */
+  /** What to say when the form's rules refuse this field. Without it, the rule's own message or code is used. */
   invalid?: string;
   hint?: string;
   /** An `IconButton` inside the box. */
@@ -31,6 +32,8 @@ export function TextField<Values extends FieldValues, Parsed>({
     fieldState: { error },
   } = useController({ control, name });
   const [focused, setFocused] = useState(false);
+  const explain = useExplain();
+  const code = error?.message ?? '';
   return (
     <View style={styles.field}>
       <Text variant="label" color={palette.muted}>
@@ -55,7 +58,7 @@ export function TextField<Values extends FieldValues, Parsed>({
       </View>
       {error ? (
         <Text variant="caption" role="alert" color={tones.danger.onSoft}>
-          {invalid ?? error.message}
+          {invalid ?? (isKnownCause(code) ? explain({ code }) : code)}
         </Text>
       ) : (
         hint !== undefined && <Text variant="caption">{hint}</Text>

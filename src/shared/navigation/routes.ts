@@ -6,6 +6,16 @@ export type TabRoutes = {
 };
 
 export type Routes = {
+  Launch: undefined;
+  SignIn: undefined;
+  SignUp: undefined;
+  Code: { email: string; purpose: 'sign_up' | 'sign_in' };
+  ResetPassword: { email: string };
+  SignInAgain: undefined;
+  Welcome: undefined;
+  Settings: undefined;
+  OwnDetails: undefined;
+  Contacts: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 };
 

@@ -1,0 +1,51 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Text } from '@/shared/components/Text';
+import { palette, radius, space } from '@/shared/theme';
+
+export interface StepProps {
+  onDone: () => void;
+}
+
+interface Props {
+  icon: LucideIcon;
+  title: string;
+  paragraphs: string[];
+  /** The step's buttons. */
+  children: ReactNode;
+}
+
+export function StepFrame({ icon: Icon, title, paragraphs, children }: Props): ReactElement {
+  return (
+    <ScrollView contentContainerStyle={styles.step}>
+      <View style={styles.picture}>
+        <View style={styles.ring}>
+          <View style={styles.ring}>
+            <View style={[styles.ring, styles.core]}>
+              <Icon size={52} strokeWidth={1.5} color={palette.cyan} />
+            </View>
+          </View>
+        </View>
+      </View>
+      <Text variant="title" color={palette.white}>
+        {title}
+      </Text>
+      {paragraphs.map((paragraph) => (
+        <Text key={paragraph} color={palette.mist}>
+          {paragraph}
+        </Text>
+      ))}
+      <View style={styles.actions}>{children}</View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { flexGrow: 1, gap: space.md, padding: space.xl },
+  picture: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  ring: { padding: 18, borderRadius: radius.pill, borderWidth: 1, borderColor: `${palette.cyan}33` },
+  core: { backgroundColor: palette.navy },
+  actions: { gap: space.sm, marginTop: space.lg },
+});

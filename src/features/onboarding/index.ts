@@ -1,0 +1,2 @@
+export { useOnboarding } from './hooks/useOnboarding';
+export { WelcomeScreen } from './screens/WelcomeScreen';

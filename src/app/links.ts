@@ -1,0 +1,24 @@
+import type { LinkingOptions } from '@react-navigation/native';
+
+import type { Routes } from '@/shared/navigation/routes';
+
+/** The paths that mail and pushes point to, which are also the web app's addresses. */
+export const links: LinkingOptions<Routes> = {
+  prefixes: ['vigiamar://'],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Launch: 'start',
+      SignIn: 'sign-in',
+      SignUp: 'sign-up',
+      Code: 'code',
+      ResetPassword: 'reset-password',
+      SignInAgain: 'sign-in-again',
+      Welcome: 'welcome',
+      Tabs: { screens: { Map: '' } },
+      Settings: 'settings',
+      OwnDetails: 'profile',
+      Contacts: 'contacts',
+    },
+  },
+};

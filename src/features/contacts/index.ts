@@ -1,0 +1,3 @@
+export { InviteForm } from './components/InviteForm';
+export { useContacts } from './hooks/useContacts';
+export { ContactsScreen } from './screens/ContactsScreen';

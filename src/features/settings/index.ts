@@ -1,0 +1,2 @@
+export { OwnDetailsScreen } from './screens/OwnDetailsScreen';
+export { SettingsScreen } from './screens/SettingsScreen';

@@ -1,12 +1,10 @@
 export { alarm } from './text/alarm';
+export { auth } from './text/auth';
 export { centres } from './text/centres';
 export { chart } from './text/chart';
 export { common } from './text/common';
-export { coordinates } from './text/coordinates';
-export { auth } from './text/auth';
-export { chart } from './text/chart';
-export { common } from './text/common';
 export { contacts } from './text/contacts';
+export { coordinates } from './text/coordinates';
 export { delivery } from './text/delivery';
 export { errors } from './text/errors';
 export { map } from './text/map';

@@ -3,21 +3,25 @@ import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useInboxWatch } from '@/features/inbox';
 import { MapScreen } from '@/features/map';
-import { Dock } from '@/shared/components/Dock';
+import { useSosWatch } from '@/features/sos';
 import type { TabRoutes } from '@/shared/navigation/routes';
 
 import { screenLayout } from './screen-layout';
+import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
+  useSosWatch();
+  useInboxWatch();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
       screenLayout={screenLayout}
-      tabBar={(props) => <Dock {...props} centre={null} />}
+      tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen
         name="Map"

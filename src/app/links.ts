@@ -19,6 +19,12 @@ export const links: LinkingOptions<Routes> = {
       Settings: 'settings',
       OwnDetails: 'profile',
       Contacts: 'contacts',
+      Sos: 'sos',
+      Mayday: 'mayday',
+      TestSos: 'test-sos',
+      ReportDanger: 'report-danger',
+      Report: 'report/:id',
+      IncomingAlert: 'alert/:id',
     },
   },
 };

@@ -1,6 +1,8 @@
 import { SignInAgainScreen } from '@/features/auth';
 import { ContactsScreen } from '@/features/contacts';
+import { IncomingAlertScreen } from '@/features/inbox';
 import { OwnDetailsScreen, SettingsScreen } from '@/features/settings';
+import { MaydayScreen, ReportDangerScreen, ReportScreen, SosScreen, TestSosScreen } from '@/features/sos';
 
 import { Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
@@ -9,6 +11,12 @@ import { TabNavigator } from './TabNavigator';
 export const phoneScreens = (
   <>
     <Stack.Screen name="Tabs" component={TabNavigator} />
+    <Stack.Screen name="Sos" component={SosScreen} options={{ animation: 'none' }} />
+    <Stack.Screen name="Mayday" component={MaydayScreen} />
+    <Stack.Screen name="TestSos" component={TestSosScreen} />
+    <Stack.Screen name="ReportDanger" component={ReportDangerScreen} />
+    <Stack.Screen name="Report" component={ReportScreen} />
+    <Stack.Screen name="IncomingAlert" component={IncomingAlertScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="OwnDetails" component={OwnDetailsScreen} />
     <Stack.Screen name="Contacts" component={ContactsScreen} />

@@ -16,6 +16,14 @@ export type Routes = {
   Settings: undefined;
   OwnDetails: undefined;
   Contacts: undefined;
+  /** With the id of the alert that a push named. */
+  Sos: { id?: string } | undefined;
+  Mayday: undefined;
+  TestSos: undefined;
+  ReportDanger: undefined;
+  Report: { id: string };
+  /** `unasked` when it came up by itself. */
+  IncomingAlert: { id: string; unasked?: boolean };
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 };
 

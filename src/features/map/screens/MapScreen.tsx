@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Settings from 'lucide-react-native/icons/settings';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -43,6 +44,12 @@ export function MapScreen(): ReactElement {
               onPress={() => chart.current?.centreOn(fix)}
             />
           )}
+          <IconButton
+            floating
+            icon={TriangleAlert}
+            label={t('report.name')}
+            onPress={() => navigation.navigate('ReportDanger')}
+          />
         </View>
       </View>
     </View>

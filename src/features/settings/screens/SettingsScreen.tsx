@@ -1,3 +1,4 @@
+import Siren from 'lucide-react-native/icons/siren';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
@@ -5,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useProfile, useProfileChange } from '@/features/account';
 import { LapsedNotice } from '@/features/auth';
+import { PushWarning } from '@/features/inbox';
 import { LanguageChips } from '@/shared/components/LanguageChips';
 import { Page } from '@/shared/components/Page';
 import { Problem } from '@/shared/components/Problem';
@@ -39,7 +41,14 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           detail={t('settings.contactsDetail')}
           onPress={() => navigation.navigate('Contacts')}
         />
+        <Row
+          icon={Siren}
+          title={t('testSos.name')}
+          detail={t('testSos.summary')}
+          onPress={() => navigation.navigate('TestSos')}
+        />
       </RowGroup>
+      <PushWarning />
       <LanguageChips onChange={(language) => change.mutate({ language })} />
       <Problem error={change.error} />
       <RowGroup title={t('settings.account')}>

@@ -1,0 +1,23 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+
+import { useIncomingBanners } from '@/features/inbox';
+import { SosButton, useOwnBanners } from '@/features/sos';
+import { AlertBanners } from '@/shared/components/AlertBanners';
+import { Dock } from '@/shared/components/Dock';
+
+function OpenAlerts(): ReactElement {
+  return <AlertBanners banners={[...useOwnBanners(), ...useIncomingBanners()]} />;
+}
+
+export function TabBar(props: BottomTabBarProps): ReactElement {
+  return (
+    <>
+      <ErrorBoundary fallback={null}>
+        <OpenAlerts />
+      </ErrorBoundary>
+      <Dock {...props} centre={<SosButton />} />
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import { isOpen } from '@domain/alert';
+import { formatPhone } from '@domain/call-advice';
+import type { ReceivedAlert } from '@domain/inbox';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import Phone from 'lucide-react-native/icons/phone';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CallButton, CentreCard, useCallAdvice } from '@/features/centres';
+import { Button } from '@/shared/components/Button';
+import { Notice } from '@/shared/components/Notice';
+import { StatusPage } from '@/shared/components/StatusPage';
+import { dial } from '@/shared/device/dialer';
+import { useNow } from '@/shared/hooks/useNow';
+import { useSiren } from '@/shared/hooks/useSiren';
+import { useWording } from '@/shared/i18n/useWording';
+
+import { receivedHeadline } from '../headline';
+import { useOpenAlert } from '../hooks/useReceivedAlert';
+import { useIsUnseen } from '../tellings';
+import { Whereabouts } from './Whereabouts';
+
+interface Props {
+  alert: ReceivedAlert;
+  /** It came up by itself, perhaps on a phone that nobody is holding, so only a touch marks it opened. */
+  unasked: boolean;
+  /** When it was last read, if reading it again has failed. */
+  staleSince: number | null;
+}
+
+export function IncomingAlert({ alert, unasked, staleSince }: Props): ReactElement {
+  const wording = useWording();
+  const { t, format } = wording;
+  const navigation = useNavigation();
+  const now = useNow();
+  const advice = useCallAdvice(alert.fix);
+  const openAlert = useOpenAlert();
+  const open = isOpen(alert.state);
+  const alarming = useIsUnseen()(alert) && open;
+  useSiren(useIsFocused() && alarming);
+
+  const see = useEffectEvent(() => openAlert(alert));
+  useEffect(() => {
+    if (!unasked) see();
+    return navigation.addListener('beforeRemove', () => see());
+  }, [navigation, unasked]);
+
+  const test = alert.kind === 'test';
+  const { mariner } = alert;
+  const phone = mariner?.phone;
+  return (
+    <View style={styles.screen} onTouchEnd={() => openAlert(alert)}>
+      <StatusPage
+        headline={receivedHeadline(wording, alert)}
+        prompt={
+          alarming && (
+            <Button large variant="light" label={t('inbox.seen')} onPress={() => openAlert(alert)} />
+          )
+        }
+        onLeave={navigation.goBack}
+      >
+        {staleSince !== null && <Notice message={t('inbox.stale', { age: format.age(now - staleSince) })} />}
+        {(open || alert.audience === 'contact') && (
+          <>
+            {open && !test && <CallButton advice={advice} />}
+            <Whereabouts alert={alert} />
+            {(test || alert.state === 'closed') && <CallButton advice={advice} test={test} />}
+            {alert.state !== 'cancelled' && <CentreCard advice={advice} test={test} />}
+          </>
+        )}
+        {phone ? (
+          <Button
+            variant="secondary"
+            icon={Phone}
+            label={t('inbox.call', { name: mariner.name })}
+            detail={formatPhone(phone)}
+            onPress={() => void dial(phone)}
+          />
+        ) : null}
+        {open && alert.audience === 'vessel' && <Notice tone="navy" message={t('inbox.assist')} />}
+        {(test || !open) && <Button variant="outline" label={t('common.done')} onPress={navigation.goBack} />}
+      </StatusPage>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});

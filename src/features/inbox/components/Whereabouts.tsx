@@ -1,0 +1,88 @@
+import { distanceNm, trueBearing } from '@domain/geo';
+import type { ReceivedAlert } from '@domain/inbox';
+import { NEARBY_RANGE_NM } from '@domain/limits';
+import { formatBearing } from '@domain/notation';
+import { useIsFocused } from '@react-navigation/native';
+import Compass from 'lucide-react-native/icons/compass';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Ship from 'lucide-react-native/icons/ship';
+import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet, View } from 'react-native';
+
+import { Chart } from '@/shared/chart';
+import { PositionCard } from '@/shared/components/PositionCard';
+import { Row } from '@/shared/components/Row';
+import { RowGroup } from '@/shared/components/RowGroup';
+import { useNow } from '@/shared/hooks/useNow';
+import { raisedAndReceived } from '@/shared/i18n/progress-words';
+import { useWording } from '@/shared/i18n/useWording';
+import { radius } from '@/shared/theme';
+import { useOwnFix } from '@/store/usePositionStore';
+
+import { useServerNow } from '../hooks/useInbox';
+
+const MARKERS = { sos: 'incident', test: 'test', report: 'report' } as const;
+
+export function Whereabouts({ alert }: { alert: ReceivedAlert }): ReactElement {
+  const wording = useWording();
+  const { t, format } = wording;
+  const own = useOwnFix(useIsFocused());
+  const now = useNow();
+  const serverNow = useServerNow();
+  const { id, kind, fix, vessel_name: vessel, aboard, note } = alert;
+  // Family far inland would shrink the coast to a dot.
+  const near = own && fix && distanceNm(own, fix) <= 2 * NEARBY_RANGE_NM;
+
+  return (
+    <>
+      {fix && (
+        <ErrorBoundary fallback={null}>
+          <View style={styles.chart}>
+            <Chart
+              interactive={false}
+              accessibilityLabel={t('inbox.chart')}
+              own={own}
+              markers={[{ id, kind: MARKERS[kind], position: fix }]}
+              lines={near ? [{ id: 'bearing', kind: 'bearing', points: [own, fix] }] : []}
+              fit={{ key: `${fix.at} ${near}`, points: near ? [own, fix] : [fix] }}
+            />
+          </View>
+        </ErrorBoundary>
+      )}
+      <PositionCard
+        label={t('inbox.position')}
+        fix={fix && { ...fix, accuracyM: fix.accuracy_m, ageMs: serverNow - Date.parse(fix.at) }}
+        footnote={format.line(
+          raisedAndReceived(wording, alert.raised_at, alert.received_at),
+          kind !== 'report' && format.battery(alert.battery_pct),
+        )}
+      />
+      <RowGroup>
+        {fix && own && (
+          <Row
+            icon={Compass}
+            title={t('inbox.range', {
+              distance: format.miles(distanceNm(own, fix)),
+              bearing: formatBearing(trueBearing(own, fix)),
+            })}
+            detail={t('inbox.rangeFrom', { age: format.age(now - own.at) })}
+          />
+        )}
+        {fix && !own && <Row icon={Compass} title={t('inbox.noRange')} />}
+        {(vessel !== null || aboard !== null) && (
+          <Row
+            icon={Ship}
+            title={vessel ?? t('inbox.unnamedVessel')}
+            detail={aboard === null ? undefined : t('inbox.aboard', { number: aboard })}
+          />
+        )}
+        {note ? <Row icon={MessageSquare} title={note} detail={t('inbox.note')} /> : null}
+      </RowGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { height: 180, overflow: 'hidden', borderRadius: radius.card },
+});

@@ -1,0 +1,42 @@
+import type { PushData } from '@domain/push';
+import { useLinkTo, useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+
+import { notifications } from '@/shared/device/notifications';
+import { showOwnAlert } from '@/shared/navigation/show-own-alert';
+import { warn } from '@/shared/warn';
+import { useSessionStore } from '@/store/useSessionStore';
+import { useSosStore } from '@/store/useSosStore';
+
+import { hasOwnTrouble } from '../own-trouble';
+import { markNoticeOpened } from '../service/inbox';
+import { INBOX } from './useInbox';
+
+/** A push that arrives refreshes the inbox. One that is tapped opens its path, as a link would. */
+export function usePushRouting(): void {
+  const navigation = useNavigation();
+  const linkTo = useLinkTo();
+  const queryClient = useQueryClient();
+  const loaded = useSosStore((state) => state.loaded);
+
+  const follow = useEffectEvent(async ({ user_id, audience, alert, path, notice_id }: PushData) => {
+    if (user_id !== useSessionStore.getState().account?.id) return;
+    if (hasOwnTrouble(useSosStore.getState())) {
+      return navigation.dispatch(showOwnAlert({ kind: useSosStore.getState().countdown?.kind ?? 'sos' }));
+    }
+    if (audience === 'mariner' && alert) navigation.dispatch(showOwnAlert(alert));
+    else linkTo(path);
+    await markNoticeOpened(notice_id);
+  });
+
+  useEffect(() => {
+    if (!loaded) return;
+    return notifications.onTapped((push) => void follow(push).catch(warn('Could not open a notification')));
+  }, [loaded]);
+
+  useEffect(
+    () => notifications.onReceived(() => void queryClient.invalidateQueries({ queryKey: [INBOX] })),
+    [queryClient],
+  );
+}

@@ -1,0 +1,110 @@
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import VolumeX from 'lucide-react-native/icons/volume-x';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LapsedNotice } from '@/features/auth';
+import { CallButton, CentreCard, useCallAdvice } from '@/features/centres';
+import { Button } from '@/shared/components/Button';
+import { HoldButton } from '@/shared/components/HoldButton';
+import { Notice } from '@/shared/components/Notice';
+import { PositionCard } from '@/shared/components/PositionCard';
+import { StatusPage } from '@/shared/components/StatusPage';
+import { raisedAndReceived } from '@/shared/i18n/progress-words';
+import { useWording } from '@/shared/i18n/useWording';
+import { space } from '@/shared/theme';
+import { isLive, type OwnAlert, phaseOf } from '@/store/own-alert';
+import { useLocationAccess } from '@/store/usePositionStore';
+import { useSessionStore } from '@/store/useSessionStore';
+
+import { useAlertStatus } from '../hooks/useAlertStatus';
+import { useBestFix } from '../hooks/useBestFix';
+import { useHeadline } from '../hooks/useHeadline';
+import { useNoGoingBack } from '../hooks/useNoGoingBack';
+import { sos } from '../service';
+import { allowLocation } from '../service/allow-location';
+import { WhoWasTold } from './WhoWasTold';
+import { WithoutData } from './WithoutData';
+
+interface Props {
+  alert: OwnAlert;
+  muted: boolean;
+  onMute: (muted: boolean) => void;
+  onLeave: () => void;
+}
+
+export function Emergency({ alert, muted, onMute, onLeave }: Props): ReactElement {
+  const wording = useWording();
+  const { t, format } = wording;
+  const headline = useHeadline()(alert);
+  const status = useAlertStatus(alert);
+  const fix = useBestFix(alert.fix);
+  const advice = useCallAdvice(fix);
+  const access = useLocationAccess();
+  const signedIn = useSessionStore((state) => state.status === 'signed_in');
+  useNoGoingBack();
+
+  const phase = phaseOf(alert);
+  const live = isLive(alert);
+  const times = raisedAndReceived(
+    wording,
+    alert.progress?.raised_at ?? alert.raisedAt,
+    alert.progress?.received_at,
+  );
+  const mute = {
+    icon: muted ? VolumeX : Volume2,
+    label: t(muted ? 'alarm.unmute' : 'alarm.mute'),
+    onPress: () => onMute(!muted),
+  };
+
+  return (
+    <StatusPage headline={headline} action={live ? mute : undefined} onLeave={onLeave}>
+      <LapsedNotice />
+      {live && signedIn && status.isError && <Notice message={t('sos.outOfTouch')} />}
+      {!live && (
+        <Button
+          large
+          variant="danger"
+          label={t('sos.stillNeedHelp')}
+          onPress={phase === 'closed' ? sos.stillNeedHelp : sos.press}
+        />
+      )}
+      <PositionCard
+        label={t('sos.yourPosition')}
+        fix={fix}
+        footnote={format.line(times, format.battery(alert.batteryPct))}
+      />
+      {/* Nobody can talk over the siren. */}
+      <View style={styles.calls} onTouchEnd={() => onMute(true)}>
+        <CallButton advice={advice} />
+        <CentreCard advice={advice} />
+        {live && <WithoutData fix={fix} number={advice.centre?.phone ?? advice.number} />}
+      </View>
+      {live && (access?.level === 'unasked' || access?.level === 'denied') && (
+        <Notice
+          message={t('sos.noLocation.message')}
+          action={{ label: t('sos.noLocation.action'), onPress: () => allowLocation(access, 'while_in_use') }}
+        />
+      )}
+      {status.data && <WhoWasTold status={status.data} />}
+      {live && (
+        <HoldButton
+          label={t('sos.safe.hold')}
+          confirm={{
+            title: t('sos.safe.question'),
+            message: t('sos.safe.consequence'),
+            label: t('sos.safe.confirm'),
+          }}
+          onHeld={sos.imSafe}
+        />
+      )}
+      {(phase === 'closed' || phase === 'cancelled') && (
+        <Button variant="outline" label={t('common.done')} onPress={() => sos.dismiss(alert.id)} />
+      )}
+    </StatusPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  calls: { gap: space.md },
+});

@@ -1,0 +1,22 @@
+import type { ToldContact } from '@domain/alert-status';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DeliveryRow } from '@/shared/components/DeliveryRow';
+
+interface Props {
+  contact: ToldContact;
+  trailing?: ReactNode;
+}
+
+export function ToldContactRow({ contact, trailing }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <DeliveryRow
+      title={contact.name ?? contact.email}
+      delivery={contact.delivery}
+      note={!contact.user_id && t('testSos.contacts.noAccount')}
+      trailing={trailing}
+    />
+  );
+}

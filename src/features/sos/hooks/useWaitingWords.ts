@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { useNow } from '@/shared/hooks/useNow';
+import { sentences } from '@/shared/i18n/progress-words';
+import { useOutboxStore } from '@/store/useOutboxStore';
+import { useSessionStore } from '@/store/useSessionStore';
+
+interface WaitingWords {
+  /** Why a report or a test is still on the phone. */
+  saved: string;
+  /** Why the SOS is, and when it is tried next. */
+  sos: string;
+}
+
+export function useWaitingWords(): WaitingWords {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { trying, nextTryAt, problem } = useOutboxStore((state) => state.sos);
+  const lapsed = useSessionStore((state) => state.status === 'lapsed');
+  if (lapsed) return { saved: t('sos.waiting.signIn'), sos: t('sos.waiting.signIn') };
+
+  const saved = t('sos.waiting.saved');
+  if (!problem) return { saved, sos: t('sos.waiting.sending') };
+  const seconds = trying || nextTryAt === null ? 0 : Math.floor((nextTryAt - now) / 1000);
+  return {
+    saved,
+    sos: sentences(
+      t(problem.code === 'no_answer' ? 'sos.waiting.noSignal' : 'sos.waiting.serverTrouble'),
+      saved,
+      seconds > 0 ? t('sos.waiting.nextTry', { seconds }) : t('sos.waiting.trying'),
+    ),
+  };
+}

@@ -1,6 +1,5 @@
+import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-
-import { expect } from 'vitest';
 
 import { alertReplySchema } from '@domain/alert-request';
 import { alertStatusSchema } from '@domain/alert-status';
@@ -55,7 +54,7 @@ export const postAlert = (account, body) => callFunction('alerts', { token: acco
 export async function sendAlert(account, request) {
   const response = await postAlert(account, request);
   const body = await response.json();
-  expect(response.status, JSON.stringify(body)).toBe(200);
+  assert.equal(response.status, 200, JSON.stringify(body));
   return alertReplySchema.strict().parse(body);
 }
 

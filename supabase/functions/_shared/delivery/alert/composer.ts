@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { isOpen } from '../../domain/alert.ts';
 import { ALERT_NOTICE_KINDS } from '../../domain/push.ts';
 import { appLink } from '../../http/settings.ts';
 import { button, layOutMail, paragraph, quotation, rows } from '../mail-layout.ts';

@@ -1,0 +1,108 @@
+import { formatPosition } from '@domain/notation';
+import Crosshair from 'lucide-react-native/icons/crosshair';
+import Scan from 'lucide-react-native/icons/scan';
+import Siren from 'lucide-react-native/icons/siren';
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Chart, type ChartHandle } from '@/shared/chart';
+import { Button } from '@/shared/components/Button';
+import { IconButton } from '@/shared/components/IconButton';
+import { Text } from '@/shared/components/Text';
+import { floatingShadow, palette, radius, space, touch } from '@/shared/theme';
+
+import { deskActions, useDesk } from '../hooks/useDesk';
+import { useDeskShapes } from '../hooks/useDeskShapes';
+import { useIncidentWords } from '../hooks/useIncidentWords';
+import { useQueue, useWaiting } from '../hooks/useQueue';
+
+/** The way to whatever is sounding the alarm, from wherever the operator is. */
+function WaitingCall(): ReactElement | null {
+  const { t } = useTranslation();
+  const words = useIncidentWords();
+  const waiting = useWaiting();
+  const inHand = useDesk(({ panel, incidentId }) => panel === 'incident' && incidentId);
+  if (waiting.length === 0 || waiting[0].id === inHand) return null;
+  return (
+    <Button
+      variant="danger"
+      icon={Siren}
+      label={t('desk.goToWaiting', { name: words.title(waiting[0]) })}
+      style={styles.call}
+      onPress={() => {
+        deskActions.showList('open');
+        deskActions.showIncident(waiting[0].id);
+      }}
+    />
+  );
+}
+
+export function DeskChart(): ReactElement {
+  const { t } = useTranslation();
+  const chart = useRef<ChartHandle>(null);
+  const shapes = useDeskShapes();
+  const point = useDesk((desk) => desk.point);
+  const inForm = useDesk(({ panel }) => panel === 'driftForm');
+  const everyIncident = useQueue().data?.incidents.flatMap(({ fix }) => fix ?? []) ?? [];
+  const subject = inForm && point ? [point] : shapes.fit.points;
+
+  return (
+    <>
+      <Chart ref={chart} accessibilityLabel={t('desk.chart.label')} onPress={deskActions.mark} {...shapes} />
+      <View style={[styles.overlay, styles.top]}>
+        <WaitingCall />
+      </View>
+      <View style={styles.tools}>
+        {subject.length > 0 && (
+          <IconButton
+            floating
+            icon={Crosshair}
+            label={t('desk.chart.centre')}
+            onPress={() => chart.current?.frame(subject)}
+          />
+        )}
+        {everyIncident.length > 1 && (
+          <IconButton
+            floating
+            icon={Scan}
+            label={t('desk.chart.all')}
+            onPress={() => chart.current?.frame(everyIncident)}
+          />
+        )}
+      </View>
+      {point && !inForm && (
+        <View style={[styles.overlay, styles.bottom]}>
+          <View style={styles.point}>
+            <Text variant="strong" selectable>
+              {formatPosition(point)}
+            </Text>
+            <IconButton icon={X} label={t('common.close')} onPress={() => deskActions.mark(null)} />
+          </View>
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', left: space.lg, gap: space.sm, pointerEvents: 'box-none' },
+  top: { top: space.lg, right: touch.regular + space.xxl, alignItems: 'flex-start' },
+  bottom: { bottom: space.xl, right: space.lg, alignItems: 'center' },
+  tools: { position: 'absolute', top: space.lg, right: space.lg, gap: space.sm },
+  call: { maxWidth: '100%', paddingHorizontal: space.lg, ...floatingShadow },
+  point: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+    padding: space.sm,
+    paddingLeft: space.lg,
+    borderRadius: radius.card,
+    backgroundColor: palette.white,
+    ...floatingShadow,
+  },
+});

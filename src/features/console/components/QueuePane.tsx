@@ -1,0 +1,86 @@
+import Archive from 'lucide-react-native/icons/archive';
+import Inbox from 'lucide-react-native/icons/inbox';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { BlankState } from '@/shared/components/BlankState';
+import { Button } from '@/shared/components/Button';
+import { LoadingCards } from '@/shared/components/LoadingCards';
+import { Problem } from '@/shared/components/Problem';
+import { Text } from '@/shared/components/Text';
+import { useFormat } from '@/shared/i18n/useFormat';
+import { space } from '@/shared/theme';
+
+import { deskActions, useDesk } from '../hooks/useDesk';
+import { useHistory } from '../hooks/useHistory';
+import { useQueue } from '../hooks/useQueue';
+import { IncidentList } from './IncidentList';
+
+function OpenIncidents(): ReactElement {
+  const { t } = useTranslation();
+  const { data, isError } = useQueue();
+  let blank = <LoadingCards />;
+  if (isError) {
+    blank = <BlankState icon={WifiOff} title={t('desk.unknown.title')} message={t('desk.unknown.message')} />;
+  } else if (data) {
+    blank = <BlankState icon={Inbox} title={t('desk.open.none')} message={t('desk.open.hint')} />;
+  }
+  return <IncidentList incidents={data?.incidents} blank={blank} />;
+}
+
+function ClosedIncidents(): ReactElement {
+  const { t } = useTranslation();
+  const { data, error, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } = useHistory();
+  const blank = data ? (
+    <BlankState icon={Archive} title={t('desk.closed.none')} message={t('desk.closed.hint')} />
+  ) : (
+    <LoadingCards />
+  );
+  return (
+    <>
+      {error && (
+        <View style={styles.problem}>
+          <Problem error={error} onRetry={() => void refetch()} />
+        </View>
+      )}
+      <IncidentList
+        incidents={data}
+        blank={error ? null : blank}
+        onEndReached={() => hasNextPage && !isFetchingNextPage && void fetchNextPage()}
+      />
+    </>
+  );
+}
+
+export function QueuePane(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const list = useDesk((desk) => desk.list);
+  const other = list === 'open' ? 'closed' : 'open';
+  const count = useQueue().data?.incidents.length;
+  return (
+    <View role="region" aria-label={t(`desk.${list}.title`)} style={styles.pane}>
+      <Text variant="heading" role="heading" style={styles.title}>
+        {format.line(t(`desk.${list}.title`), list === 'open' && count?.toString())}
+      </Text>
+      {list === 'open' ? <OpenIncidents /> : <ClosedIncidents />}
+      <View style={styles.footer}>
+        <Button
+          variant="outline"
+          icon={other === 'open' ? Inbox : Archive}
+          label={t(`desk.${other}.title`)}
+          onPress={() => deskActions.showList(other)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { flex: 1 },
+  title: { padding: space.lg, paddingBottom: space.md },
+  problem: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  footer: { gap: space.sm, padding: space.lg, paddingTop: space.sm },
+});

@@ -1,0 +1,26 @@
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BlankState } from '@/shared/components/BlankState';
+
+import { deskActions, useDesk } from '../hooks/useDesk';
+import { IncidentPanel } from './IncidentPanel';
+
+/** Each panel is keyed by its subject, so nothing typed for one can show under another. */
+export function SidePane({ queueHidden }: { queueHidden: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const panel = useDesk((desk) => desk.panel);
+  const incidentId = useDesk((desk) => desk.incidentId);
+
+  if (panel === 'incident' && incidentId) {
+    return (
+      <IncidentPanel
+        key={incidentId}
+        id={incidentId}
+        onBack={queueHidden ? deskActions.showNothing : undefined}
+      />
+    );
+  }
+  return <BlankState icon={LifeBuoy} title={t('desk.idle.title')} message={t('desk.idle.message')} />;
+}

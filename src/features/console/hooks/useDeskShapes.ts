@@ -1,0 +1,55 @@
+import type { Incident } from '@domain/console';
+
+import type { ChartMarker, ChartProps } from '@/shared/chart';
+
+import { deskActions, useDesk } from './useDesk';
+import { useIncident } from './useIncident';
+import { useIncidentWords } from './useIncidentWords';
+import { useQueue } from './useQueue';
+
+type DeskShapes = Required<Pick<ChartProps, 'markers' | 'lines' | 'areas' | 'fit'>>;
+
+/** Every open incident, and of the one in hand its vessels and its drift. */
+export function useDeskShapes(): DeskShapes {
+  const words = useIncidentWords();
+  const panel = useDesk((desk) => desk.panel);
+  const incidentId = useDesk((desk) => desk.incidentId);
+  const point = useDesk((desk) => desk.point);
+  const queue = useQueue().data?.incidents ?? [];
+  const { incident, detail } = useIncident(incidentId);
+
+  function incidentMarker(each: Incident): ChartMarker[] {
+    const { id, kind, fix } = each;
+    if (!fix) return [];
+    const selected = id === incidentId;
+    return [
+      {
+        id,
+        kind: kind === 'report' ? 'report' : 'incident',
+        position: fix,
+        selected,
+        label: selected ? words.title(each) : undefined,
+        // In the drift form a click means "start here", also on top of a marker.
+        onPress: panel === 'driftForm' ? undefined : () => deskActions.showIncident(id),
+      },
+    ];
+  }
+
+  const others = queue.filter(({ id }) => id !== incidentId).flatMap(incidentMarker);
+  const vessels = (detail?.vessels ?? []).flatMap(({ user_id, name, vessel_name, fix }): ChartMarker[] =>
+    fix ? [{ id: user_id, kind: 'vessel', position: fix, label: vessel_name ?? name }] : [],
+  );
+  const scene = [...(incident ? incidentMarker(incident) : []), ...vessels];
+  const marked: ChartMarker[] = point ? [{ id: 'point', kind: 'waypoint', position: point }] : [];
+
+  const framed = [...(panel === null ? others : scene).map(({ position }) => position)];
+  return {
+    markers: [...others, ...scene, ...marked],
+    lines: [],
+    areas: [],
+    fit: {
+      key: [incidentId, detail !== undefined].join(),
+      points: panel === 'driftForm' ? [] : framed,
+    },
+  };
+}

@@ -1,0 +1,2 @@
+export { prepareConsole } from './prepare';
+export { ConsoleScreen } from './screens/ConsoleScreen';

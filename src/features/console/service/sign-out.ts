@@ -1,0 +1,5 @@
+import { auth } from '@/shared/supabase/client';
+
+export function signOut(): Promise<void> {
+  return auth.signOut();
+}

@@ -5,10 +5,11 @@ import { Argument, program } from 'commander';
 
 import { PROJECT_ROOT } from '../command-line';
 import { baseTileFiles } from './base-tiles';
+import { glyphFiles } from './glyphs';
 import { imageFiles } from './images';
 import { sirenFiles } from './siren';
 
-const GENERATORS = { chart: baseTileFiles, images: imageFiles, siren: sirenFiles };
+const GENERATORS = { chart: baseTileFiles, glyphs: glyphFiles, images: imageFiles, siren: sirenFiles };
 const KINDS = Object.keys(GENERATORS);
 
 async function generate(kinds: (keyof typeof GENERATORS)[]): Promise<void> {

@@ -45,6 +45,8 @@ export const errors = defineText({
     drift_start_on_land: 'That point is on land. Choose one on the water.',
     drift_no_current: 'There is no data on currents for that place and time.',
     drift_no_wind: 'There is no wind data for that place and time.',
+    too_many_recipients: 'You can share with {{limit}} people at a time.',
+    recipient_gone: 'Nothing was sent: one of them is no longer a user or a contact. Choose again.',
   },
   es: {
     unexpected: 'Algo ha fallado en este dispositivo. Inténtalo de nuevo.',
@@ -87,6 +89,8 @@ export const errors = defineText({
     drift_start_on_land: 'Ese punto está en tierra. Elige uno en el agua.',
     drift_no_current: 'No hay datos de corrientes para ese lugar y esa hora.',
     drift_no_wind: 'No hay datos de viento para ese lugar y esa hora.',
+    too_many_recipients: 'Puedes compartir con {{limit}} personas a la vez.',
+    recipient_gone: 'No se ha enviado nada: alguien ya no es usuario ni contacto. Vuelve a elegir.',
   },
   pt: {
     unexpected: 'Algo falhou neste dispositivo. Tente de novo.',
@@ -129,5 +133,7 @@ export const errors = defineText({
     drift_start_on_land: 'Esse ponto está em terra. Escolha um na água.',
     drift_no_current: 'Não há dados de correntes para esse local e essa hora.',
     drift_no_wind: 'Não há dados de vento para esse local e essa hora.',
+    too_many_recipients: 'Pode partilhar com {{limit}} pessoas de cada vez.',
+    recipient_gone: 'Nada foi enviado: alguém já não é utilizador nem contacto. Volte a escolher.',
   },
 }) satisfies { en: Record<RefusalCode, string> };

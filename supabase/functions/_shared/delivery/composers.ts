@@ -1,5 +1,7 @@
+import { DRIFT_NOTICE_KIND } from '../domain/drift-share.ts';
 import { ALERT_NOTICE_KINDS } from '../domain/push.ts';
 import { alertComposer } from './alert/composer.ts';
+import { driftComposer } from './drift/composer.ts';
 import { invitationComposer } from './invitation.ts';
 import type { Composer } from './notice.ts';
 
@@ -7,4 +9,5 @@ import type { Composer } from './notice.ts';
 export const COMPOSERS: Partial<Record<string, Composer>> = {
   ...Object.fromEntries(ALERT_NOTICE_KINDS.map((kind) => [kind, alertComposer])),
   contact_invited: invitationComposer,
+  [DRIFT_NOTICE_KIND]: driftComposer,
 };

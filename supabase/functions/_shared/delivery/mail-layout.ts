@@ -1,4 +1,5 @@
 import type { Language } from '../domain/language.ts';
+import { escapeMarkup } from '../domain/markup.ts';
 import type { MailContent } from './notice.ts';
 
 /** One part of a mail, in both its forms. The builders here take plain text and escape it. */
@@ -9,7 +10,8 @@ export interface Block {
 
 const TONES = { emergency: '#C81E1E', test: '#1668B8', good: '#157A58', plain: '#16263F' };
 export type Tone = keyof typeof TONES;
-const MUTED = 'color:#55647A';
+export const MUTED = 'color:#55647A';
+export const CELL = 'padding:8px 0;border-bottom:1px solid #DCE3EC;vertical-align:top';
 
 const DISCLAIMER: Record<Language, string> = {
   es: 'Vigiamar es una herramienta de apoyo. No sustituye a la radio VHF, a los servicios de emergencia ni al equipo de seguridad obligatorio.',
@@ -18,7 +20,7 @@ const DISCLAIMER: Record<Language, string> = {
 };
 
 export function escapeHtml(text: string): string {
-  return text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`).replaceAll('\n', '<br>');
+  return escapeMarkup(text).replaceAll('\n', '<br>');
 }
 
 export function paragraph(text: string): Block {
@@ -56,11 +58,10 @@ export function quotation(label: string, words: string): Block {
 /** Labels and values. A row with no value is left out. */
 export function rows(entries: [label: string, value: string | null | undefined][]): Block {
   const filled = entries.filter((entry): entry is [string, string] => Boolean(entry[1]));
-  const cell = 'padding:8px 0;border-bottom:1px solid #DCE3EC;vertical-align:top';
   const lines = filled.map(
     ([label, value]) =>
-      `<tr><td style="${cell};padding-right:12px;white-space:nowrap;${MUTED}">${escapeHtml(label)}</td>` +
-      `<td style="${cell};text-align:right;font-weight:600">${escapeHtml(value)}</td></tr>`,
+      `<tr><td style="${CELL};padding-right:12px;white-space:nowrap;${MUTED}">${escapeHtml(label)}</td>` +
+      `<td style="${CELL};text-align:right;font-weight:600">${escapeHtml(value)}</td></tr>`,
   );
   return {
     text: filled.map(([label, value]) => `${label}: ${value}`).join('\n'),

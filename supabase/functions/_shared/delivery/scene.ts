@@ -33,10 +33,16 @@ const MINUTE_MS = 60_000;
 /** A fix older than this is given with its age. */
 const FRESH_MINUTES = 2;
 
+function minutesSince(at: string): number {
+  return Math.max(0, Math.floor((Date.now() - Date.parse(at)) / MINUTE_MS));
+}
+
 /** Where, when and on how much battery, in a recipient's language and time zone. */
 export interface SceneFormat {
   /** `Thu 7 Jan, 06:42 (05:42 UTC)` */
   time(at: string): string;
+  /** `3 hours ago` */
+  ago(at: string): string;
   position(fix: AlertFix | null): Block;
   battery(percent: number | null): [label: string, value: string];
   /** All three on one line, for a push. */
@@ -56,15 +62,15 @@ export function sceneFormat({ language, time_zone }: Pick<Recipient, 'language' 
     });
   }
 
-  function age({ at }: AlertFix): string | null {
-    const minutes = Math.floor((Date.now() - Date.parse(at)) / MINUTE_MS);
-    if (minutes < FRESH_MINUTES) return null;
+  function ago(at: string): string {
+    const minutes = minutesSince(at);
     const relative = new Intl.RelativeTimeFormat(words.locale);
     return minutes < 120
       ? relative.format(-minutes, 'minute')
       : relative.format(-Math.round(minutes / 60), 'hour');
   }
 
+  const age = ({ at }: AlertFix): string | null => (minutesSince(at) < FRESH_MINUTES ? null : ago(at));
   const time: SceneFormat['time'] = (at) => `${clock(at, time_zone, true)} (${clock(at, 'UTC', false)} UTC)`;
   const battery: SceneFormat['battery'] = (percent) => [
     words.battery,
@@ -73,6 +79,7 @@ export function sceneFormat({ language, time_zone }: Pick<Recipient, 'language' 
 
   return {
     time,
+    ago,
     battery,
     position(fix) {
       if (!fix) return paragraph(words.noPosition);

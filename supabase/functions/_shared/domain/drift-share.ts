@@ -39,6 +39,7 @@ export type ShareRequest = z.input<typeof shareRequestSchema>;
 /** One drift with one message to one person. Sharing the same again makes no second one. */
 export const driftShareSchema = z.object({
   id: idSchema,
+  drift_id: idSchema,
   recipient_id: idSchema,
   name: z.string().nullable(),
   email: z.string(),

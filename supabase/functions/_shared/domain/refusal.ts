@@ -21,6 +21,8 @@ export const REFUSAL_CODES = [
   'too_many_invitations',
   'alert_ended',
   'alert_open',
+  'too_many_recipients',
+  'recipient_gone',
   ...DRIFT_REFUSALS,
 ] as const;
 export type RefusalCode = (typeof REFUSAL_CODES)[number];

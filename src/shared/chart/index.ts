@@ -1,3 +1,4 @@
+export { seasInView } from './base/seas';
 export { Chart } from './Chart';
 export { tilesInView } from './projection';
 export type {

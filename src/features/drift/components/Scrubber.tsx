@@ -1,0 +1,77 @@
+import type { DriftRun } from '@domain/drift';
+import { HOUR_MS, lineEnd, lineUntil } from '@domain/drift-course';
+import type { LatLon } from '@domain/geo';
+import { formatPosition } from '@domain/notation';
+import Slider from '@react-native-community/slider';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/shared/components/IconButton';
+import { Text } from '@/shared/components/Text';
+import { useFormat } from '@/shared/i18n/useFormat';
+import { palette, radius, space, touch } from '@/shared/theme';
+
+import { useLeg } from '../hooks/useDriftWords';
+import type { Playback } from '../hooks/usePlayback';
+
+interface Props {
+  drift: DriftRun;
+  playback: Playback;
+  own: LatLon | null;
+}
+
+export function Scrubber({
+  drift,
+  playback: { from, to, time, playing, toggle, seek },
+  own,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const leg = useLeg();
+  const point = lineEnd({ path: lineUntil(drift, time ?? to) });
+  const hourOf = (moment: number): number => Math.ceil((moment - from) / HOUR_MS);
+  const moment = time === undefined ? t('drift.detail.whole') : `${format.day(time)} ${format.time(time)}`;
+  const position = formatPosition(point);
+  return (
+    <View>
+      <View style={styles.controls}>
+        <View style={styles.play}>
+          <IconButton
+            icon={playing ? Pause : Play}
+            color={palette.white}
+            label={t(playing ? 'drift.detail.pause' : 'drift.detail.play')}
+            onPress={toggle}
+          />
+        </View>
+        <Slider
+          aria-label={t('drift.detail.time')}
+          aria-valuenow={hourOf(time ?? to)}
+          aria-valuetext={moment}
+          step={1}
+          maximumValue={hourOf(to)}
+          value={hourOf(time ?? to)}
+          onValueChange={(hour) => seek(Math.min(to, from + hour * HOUR_MS))}
+          tapToSeek
+          minimumTrackTintColor={palette.blue}
+          maximumTrackTintColor={palette.mist}
+          thumbTintColor={palette.navy}
+          style={styles.slider}
+        />
+      </View>
+      <Text variant="strong">{moment}</Text>
+      <Text variant="caption" selectable>
+        {point === lineEnd(drift) ? t('drift.ends', { position }) : position}
+      </Text>
+      {own && <Text variant="caption">{t('drift.detail.fromYou', leg(own, point))}</Text>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', alignItems: 'center', gap: space.md, marginBottom: space.sm },
+  play: { borderRadius: radius.pill, backgroundColor: palette.navy },
+  slider: { flex: 1, height: touch.regular },
+});

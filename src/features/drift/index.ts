@@ -1,0 +1,10 @@
+export { DriftBadges } from './components/DriftBadges';
+export { DriftCard } from './components/DriftCard';
+export { DriftDays } from './components/DriftDays';
+export { DriftFacts } from './components/DriftFacts';
+export { DriftFields } from './components/DriftFields';
+export { useDriftForm } from './hooks/useDriftForm';
+export { useDriftShapes } from './hooks/useDriftShapes';
+export { useDriftTitle } from './hooks/useDriftWords';
+export { useRunDrift } from './hooks/useRunDrift';
+export { fetchDrift } from './service/drifts';

@@ -1,3 +1,5 @@
+import { publishDemoSea } from '../sea/demo';
+import { serviceClient } from '../stack';
 import type { Stop } from '../stack/timers';
 import type { Cast } from './cast';
 import { sailNearbyVessel } from './nearby-vessel';
@@ -5,4 +7,4 @@ import { sailNearbyVessel } from './nearby-vessel';
 /** Runs at every start, on data that may be left from the last. One that keeps going returns its Stop. */
 export type DemoStep = (cast: Cast) => Promise<Stop | void>;
 
-export const DEMO_STEPS: DemoStep[] = [sailNearbyVessel];
+export const DEMO_STEPS: DemoStep[] = [() => publishDemoSea(serviceClient()), sailNearbyVessel];

@@ -1,14 +1,13 @@
 import { evenAxis } from '../../supabase/functions/_shared/sea/axis.ts';
 import { type Box, widen } from '../../supabase/functions/_shared/sea/box.ts';
-import { gatherLand } from '../../supabase/functions/_shared/sea/coast-cells.ts';
 import { landMask } from '../../supabase/functions/_shared/sea/land.ts';
-import { landOfCell } from '../../tools/sea/coastline';
+import { landIn } from '../../tools/sea/coastline';
 
 const KM_PER_DEGREE = 111.2;
 
 /** For a square grid over a box, each node's distance to the coast in km: negative on land. */
 export async function distancesOffshore(box: Box, side: number): Promise<Float32Array> {
-  const land = await gatherLand(widen(box, 1000), async (cell) => landOfCell(cell));
+  const land = await landIn(widen(box, 1000));
   const mask = landMask(land, evenAxis(box.south, box.north, side), evenAxis(box.west, box.east, side));
   const rowKm = ((box.north - box.south) / (side - 1)) * KM_PER_DEGREE;
   const columnKm =

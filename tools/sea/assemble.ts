@@ -57,8 +57,10 @@ function recipesFor(field: Field): Recipe[] {
     ];
   }
   const asItIs: Recipe = { parts: [field], mix: ([values]) => values };
-  const upsideDown: Recipe = { parts: ['elevation'], mix: ([heights]) => heights.map((height) => -height) };
-  return field === 'depth' ? [asItIs, upsideDown] : [asItIs];
+  if (field === 'depth') return [asItIs, { parts: ['elevation'], mix: ([up]) => up.map((m) => -m) }];
+  if (field === 'wave_period')
+    return [asItIs, { parts: ['wave_frequency'], mix: ([rates]) => rates.map((hz) => 1 / hz) }];
+  return [asItIs];
 }
 
 /** Where one quantity's values for one time are. */
@@ -67,11 +69,11 @@ interface Place {
   step: number;
 }
 
-/** Where files repeat a time, the one that starts later is the newer run, and else the one named later. */
+/** Where files repeat a time: the better variable, then the run that starts later, then the file named later. */
 function timeline(readings: Reading[]): Map<number, Place> {
   return new Map(
     readings
-      .toSorted((one, other) => one.times[0] - other.times[0] || 0)
+      .toSorted((one, other) => other.rank - one.rank || one.times[0] - other.times[0] || 0)
       .flatMap((reading) =>
         (reading.times.length > 0 ? [...reading.times] : [0]).map(
           (time, step) => [time, { reading, step }] as const,

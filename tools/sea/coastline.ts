@@ -3,6 +3,7 @@ import { createRequire } from 'node:module';
 import type { GeometryCollection, MultiPolygon, Position } from 'geojson';
 
 import type { Box } from '../../supabase/functions/_shared/sea/box.ts';
+import { gatherLand } from '../../supabase/functions/_shared/sea/coast-cells.ts';
 import { clipRings, type Land, outlineOf } from '../../supabase/functions/_shared/sea/land.ts';
 
 let world: Land | undefined;
@@ -26,3 +27,5 @@ export function landOfCell(cell: Box): Land {
   bands.set(cell.south, band);
   return [outlineOf(cell), ...clipRings(band, cell)];
 }
+
+export const landIn = (box: Box): Promise<Land> => gatherLand(box, async (cell) => landOfCell(cell));

@@ -1,12 +1,12 @@
 import { basename } from 'node:path';
 
 import { meanStep } from '../../supabase/functions/_shared/sea/axis.ts';
-import { gatherLand } from '../../supabase/functions/_shared/sea/coast-cells.ts';
 import { type Grid, sameNodes, type Sea } from '../../supabase/functions/_shared/sea/grid.ts';
 import { type Assembled, assemble } from './assemble';
-import { landOfCell } from './coastline';
+import { landIn } from './coastline';
 import { readContents } from './read/file';
 import type { Contents, Reading } from './read/reading';
+import { checkSeabedSign } from './seabed-sign';
 
 const LONGEST_NAME = 100;
 
@@ -77,7 +77,9 @@ export async function withFiles<T>(paths: string[], work: (sea: FileSea) => Prom
     const files: OpenFile[] = [];
     for (const path of new Set(paths)) {
       const contents = await readContents(path, (close) => closers.push(close));
-      files.push({ ...contents, path, readings: bestOf(contents.readings) });
+      const readings = bestOf(contents.readings);
+      for (const reading of readings) await checkSeabedSign(reading, path);
+      files.push({ ...contents, path, readings });
     }
     const assembled = assemble(files.flatMap((file) => file.readings));
     const used = new Set(assembled.flatMap((grid) => grid.readings));
@@ -87,7 +89,7 @@ export async function withFiles<T>(paths: string[], work: (sea: FileSea) => Prom
       grids: assembled
         .map((grid) => gridOf(grid, files))
         .sort((one, other) => meanStep(one.lats) - meanStep(other.lats)),
-      land: (box) => gatherLand(box, async (cell) => landOfCell(cell)),
+      land: landIn,
     });
   } finally {
     for (const close of closers) close();

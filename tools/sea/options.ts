@@ -1,24 +1,27 @@
 import { InvalidArgumentError, Option } from 'commander';
 import { parseISO } from 'date-fns/parseISO';
 
-import { latLonSchema } from '@domain/geo';
+import { parsePosition } from '@domain/coordinates';
+import { type LatLon, wrapLongitude } from '@domain/geo';
 
 export function fromOption(): Option {
   return new Option('--from <file...>', 'a NetCDF or GRIB file; may be repeated').makeOptionMandatory();
 }
 
+/** Takes what the console takes, and also a longitude up to 360 as many files number it. */
+export function parseAt(text: string): LatLon {
+  const [lat, lon] = /^([+-]?\d+(?:\.\d+)?),([+-]?\d+(?:\.\d+)?)$/.exec(text)?.slice(1).map(Number) ?? [];
+  if (Math.abs(lat) <= 90 && lon >= -180 && lon <= 360)
+    return { lat, lon: lon > 180 ? wrapLongitude(lon) : lon };
+  const reading = parsePosition(text);
+  if (reading.ok) return reading.position;
+  throw new InvalidArgumentError('Give a latitude up to 90 and then a longitude, such as 42.18,-9.04.');
+}
+
 export function atOption(): Option {
   return new Option('--at <lat,lon>', 'a position, such as 42.18,-9.04')
     .makeOptionMandatory()
-    .argParser((text) => {
-      const [lat, lon] = text.split(',').map(parseFloat);
-      const parsed = latLonSchema.safeParse({ lat, lon });
-      if (!parsed.success)
-        throw new InvalidArgumentError(
-          'Give a latitude up to 90 and a longitude up to 180, such as 42.18,-9.04.',
-        );
-      return parsed.data;
-    });
+    .argParser(parseAt);
 }
 
 /** An ISO time as epoch milliseconds. With no zone it is UTC, like the forecasts. */

@@ -40,6 +40,10 @@ const STANDARD_NAMES: Names = {
     'sea_surface_wave_period_at_variance_spectral_density_maximum',
     'sea_surface_wave_peak_period',
   ],
+  wave_frequency: [
+    'sea_surface_wave_frequency_at_variance_spectral_density_maximum',
+    'sea_surface_wave_peak_frequency',
+  ],
   wave_energy_period: [
     'sea_surface_wave_mean_period_from_variance_spectral_density_inverse_frequency_moment',
   ],
@@ -168,7 +172,7 @@ const VAGUE_NAMES: [description: RegExp, names: Names][] = [
     /current|water|ocean/,
     { current_u: ['u'], current_v: ['v'], current_speed: ['speed'], current_to: ['dir', 'direction'] },
   ],
-  [/wave|period/, { wave_period: ['tp'], wave_from: ['dir', 'dp'] }],
+  [/wave|period/, { wave_period: ['tp'], wave_frequency: ['fp'], wave_from: ['dir', 'dp'] }],
   [
     /wind/,
     { wind_u: ['u'], wind_v: ['v'], wind_speed: ['ws', 'speed'], wind_from: ['wd', 'dir', 'direction'] },
@@ -177,6 +181,9 @@ const VAGUE_NAMES: [description: RegExp, names: Names][] = [
   [/bathymetry|depth/, { depth: ['h'] }],
   [/^z?$|elevation|topography|relief/, { elevation: ['z'] }],
 ];
+
+/** ERA5 writes the first for none, and EMODnet misuses the second for its seabed. */
+const EMPTY_STANDARD_NAME = /^(unknown|geoid_height_above_reference_ellipsoid)$/;
 
 function byName(name: string, description: string): Match | null {
   const tables = [
@@ -195,9 +202,7 @@ function byName(name: string, description: string): Match | null {
 
 /** What a variable holds: by its CF standard name, and by its own name only where it has none. */
 export function identify(variable: Variable): Match | null {
-  const standardName = textOf(variable, 'standard_name')
-    .toLowerCase()
-    .replace(/^unknown$/, '');
+  const standardName = textOf(variable, 'standard_name').toLowerCase().replace(EMPTY_STANDARD_NAME, '');
   const description = textOf(variable, 'long_name').toLowerCase();
   const named = byName(variable.name.toLowerCase(), description);
   const standard = lookUp(STANDARD_NAMES, standardName || variable.name.toLowerCase());

@@ -8,11 +8,18 @@ import { isSeabed, isWind, type Match, WIND_HEIGHT_M } from './quantities';
 import { collect, type Contents, type Reading, Unusable } from './reading';
 
 function checkWindHeight(variable: Variable): void {
+  const description = textOf(variable, 'long_name');
   const stated =
-    /(\d+) ?(?:m|met(?:er|re)s?|hPa|mb)\b/i.exec(textOf(variable, 'long_name')) ??
+    /(\d+(?:\.\d+)?)[ -]?(?:m|met(?:er|re)s?|hPa|mb)\b/i.exec(description) ??
+    /sigma level (\d+)/i.exec(description) ??
     /(\d{2,})m?$/i.exec(variable.name);
   if (stated && Number(stated[1]) !== WIND_HEIGHT_M)
     throw new Unusable(`it is not the wind at ${WIND_HEIGHT_M} m`);
+}
+
+/** GrADS servers, such as NOAA's NOMADS, give the unit only in brackets after the description. */
+function unitOf(variable: Variable): string {
+  return textOf(variable, 'units') || (/\[([^[\]]+)\]$/.exec(textOf(variable, 'long_name'))?.[1] ?? '');
 }
 
 function describe(container: Container, variable: Variable, { quantity, rank }: Match): Reading {
@@ -36,10 +43,11 @@ function describe(container: Container, variable: Variable, { quantity, rank }: 
 
   const oriented = orient(
     {
+      variable: variable.name,
       lats: lat.values,
       lons: lon.values,
       times: time && !isSeabed(quantity) ? time.values : new Float64Array(),
-      unit: textOf(variable, 'units'),
+      unit: unitOf(variable),
       unpack: unpackerOf(variable),
       read: async (block) => {
         const ranges = [block.steps, block.rows, block.columns];
@@ -60,7 +68,6 @@ function describe(container: Container, variable: Variable, { quantity, rank }: 
     ...oriented,
     quantity,
     rank,
-    variable: variable.name,
     stepsTogether: variable.chunks?.[axes[0]] ?? 1,
   };
 }

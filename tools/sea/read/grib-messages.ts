@@ -22,6 +22,11 @@ const KEYS = [
   'edition',
   'shortName',
   'units',
+  'parameterUnits',
+  'stepType',
+  'productDefinitionTemplateNumber',
+  'derivedForecast',
+  'perturbationNumber',
   'discipline',
   'parameterCategory',
   'parameterNumber',
@@ -42,15 +47,15 @@ const PARAMETERS: Names = {
   wind_v: ['10v', 'v', '0.2.3'],
   wind_speed: ['10si', 'ws', 'wind', '0.2.1'],
   wind_from: ['10wdir', 'wdir', 'dwi', '0.2.0'],
-  current_u: ['ucurr', 'uoe', 'ocu', '10.1.2'],
-  current_v: ['vcurr', 'von', 'ocv', '10.1.3'],
+  current_u: ['ucurr', 'uoe', 'ocu', 'sve', '10.1.2'],
+  current_v: ['vcurr', 'von', 'ocv', 'svn', '10.1.3'],
   current_speed: ['spc', '10.1.1'],
   current_to: ['dirc', '10.1.0'],
   wave_height: ['swh', '10.0.3'],
-  wave_from: ['mwd', '10.0.14', 'dirpw', '10.0.10', '10.0.46'],
-  wave_period: ['pp1d', '10.0.34', 'perpw', '10.0.11'],
+  wave_from: ['mwd', '10.0.14', 'dirpw', '10.0.10', 'mdps', '10.0.46'],
+  wave_period: ['pp1d', '10.0.34', 'perpw', '10.0.11', 'mpps'],
   wave_energy_period: ['mwp'],
-  temperature: ['sst', 'wtmp', '10.3.0', '10.4.15', '10.4.18'],
+  temperature: ['sst', 'wtmp', '10.3.0', '10.4.15', '10.4.18', 'wtmpc'],
   salinity: ['s', '10.3.3', '10.4.3', '10.4.21'],
   tide: ['zos', 'dslm', 'sshg', '10.3.1'],
   depth: ['10.4.14'],
@@ -58,13 +63,28 @@ const PARAMETERS: Names = {
 
 export const gridOf = (message: Message): string => GRID_KEYS.map((key) => message[key]).join();
 
+export const memberOf = (message: Message): number => Number(message.perturbationNumber) || 0;
+
+const codeOf = ({ edition, discipline, parameterCategory, parameterNumber }: Message): string =>
+  edition === '2' ? `${discipline}.${parameterCategory}.${parameterNumber}` : '';
+
+export const nameOf = (message: Message): string =>
+  message.shortName === 'unknown' ? `parameter ${codeOf(message)}` : message.shortName;
+
+/** A maximum, a spread or a probability goes by the name of the quantity that it is about. */
+function isPlainValue({ stepType, productDefinitionTemplateNumber, derivedForecast }: Message): boolean {
+  const isEnsembleMean = /^[01]$/.test(derivedForecast);
+  return (
+    /^(instant|avg)$/.test(stepType) &&
+    (isEnsembleMean || /^(undef|0|1|8|11|60|61)$/.test(productDefinitionTemplateNumber))
+  );
+}
+
 /** What a message holds, if we use it. The nearer to the surface, the better its rank. */
 export function identifyMessage(message: Message): Match | null {
-  const { edition, discipline, parameterCategory, parameterNumber, typeOfLevel } = message;
-  const match =
-    lookUp(PARAMETERS, message.shortName) ??
-    (edition === '2' ? lookUp(PARAMETERS, `${discipline}.${parameterCategory}.${parameterNumber}`) : null);
-  if (!match) return null;
+  const { typeOfLevel } = message;
+  const match = lookUp(PARAMETERS, message.shortName) ?? lookUp(PARAMETERS, codeOf(message));
+  if (!match || !isPlainValue(message)) return null;
   const level = /^(surface|meanSea)$/.test(typeOfLevel) ? 0 : Number(message.level);
   if (!isWind(match.quantity))
     return level <= SURFACE_DEPTH_M ? { ...match, rank: level * 100 + match.rank } : null;

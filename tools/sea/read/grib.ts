@@ -5,7 +5,7 @@ import { evenAxis } from '../../../supabase/functions/_shared/sea/axis.ts';
 import { span } from '../../../supabase/functions/_shared/sea/grid.ts';
 import { Scratch } from '../scratch';
 import { filterGrib } from './eccodes';
-import { gridOf, identifyMessage, listMessages, type Message } from './grib-messages';
+import { gridOf, identifyMessage, listMessages, memberOf, type Message, nameOf } from './grib-messages';
 import { type AsStored, orient } from './orient';
 import { isSeabed, type Match } from './quantities';
 import { collect, type Contents, damaged, PROJECTED, type Reading, Unusable } from './reading';
@@ -53,7 +53,8 @@ function longitudesOf(message: Message): Float64Array {
 }
 
 async function decode(path: string, messages: Message[], scratch: Scratch): Promise<Scratch> {
-  const print = '{ set missingValue = 1e30; print "[values%.9g!4096]"; }';
+  // The default, 9999, is a possible depth. The rules take only a whole number here.
+  const print = '{ set missingValue = 99999999; print "[values%.9g!4096]"; }';
   let filled = 0;
   await filterGrib(
     path,
@@ -89,20 +90,26 @@ function readerOf(path: string, messages: Message[], newScratch: () => Scratch):
   };
 }
 
-function describe({ messages, quantity, rank }: Series, lats: Float64Array, read: AsStored['read']): Reading {
+function describe(series: Series, lats: Float64Array, path: string, newScratch: () => Scratch): Reading {
+  const { quantity, rank } = series;
+  const messages = newestRuns(series.messages);
   const [first] = messages;
+  if (new Set(series.messages.map(memberOf)).size > 1)
+    throw new Unusable('it holds several ensemble members; keep one');
   if (!/^regular_(ll|gg)$/.test(first.gridType)) throw new Unusable(`${PROJECTED} (it is ${first.gridType})`);
   if (first.alternativeRowScanning === '1') throw new Unusable('its rows run in alternating directions');
   const times = Float64Array.from(isSeabed(quantity) ? [] : messages, validAt);
   const stored = {
+    variable: nameOf(first),
     lats,
     lons: longitudesOf(first),
     times,
-    unit: first.units,
-    read,
+    // ecCodes has no name for some of the WMO's parameters, though its tables have their units.
+    unit: first.units === 'unknown' ? first.parameterUnits : first.units,
+    read: readerOf(path, messages, newScratch),
     unpack: (value: number) => value,
   };
-  return { ...orient(stored, quantity), quantity, rank, variable: first.shortName, stepsTogether: 1 };
+  return { ...orient(stored, quantity), quantity, rank, stepsTogether: 1 };
 }
 
 /** ecCodes stops without a word where a file ends within the first bytes of a message. */
@@ -138,11 +145,9 @@ export async function readGrib(
   const centre = all[0].centreDescription;
   const contents: Contents = { producer: /^\d*$/.test(centre) ? '' : centre, readings: [], skipped: [] };
   for (const series of found.values()) {
-    const messages = newestRuns(series.messages);
-    const lats = await latitudesOf(path, messages[0]);
-    collect(contents, messages[0].shortName, () =>
-      describe({ ...series, messages }, lats, readerOf(path, messages, newScratch)),
-    );
+    const [first] = series.messages;
+    const lats = await latitudesOf(path, first);
+    collect(contents, nameOf(first), () => describe(series, lats, path, newScratch));
   }
   return contents;
 }

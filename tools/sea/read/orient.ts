@@ -6,7 +6,7 @@ import { type Reading, Unusable } from './reading';
 import { conversionFrom } from './units';
 
 /** A variable with its axes, unit and values as its file has them. */
-export interface AsStored extends Pick<Reading, 'lats' | 'lons' | 'times'> {
+export interface AsStored extends Pick<Reading, 'variable' | 'lats' | 'lons' | 'times'> {
   unit: string;
   /** `strides` are the distances in `values` from one step, row and column to the next. */
   read(block: Block): Promise<{ values: ArrayLike<number>; strides: number[] }>;
@@ -46,11 +46,30 @@ function bounds(indices: number[]): Range {
   return [indices.reduce((a, b) => Math.min(a, b)), indices.reduce((a, b) => Math.max(a, b)) + 1];
 }
 
+/**
+ * Marks impossible values as missing. A fill that the file does not declare repeats itself, and spikes
+ * are rare. False if they are too many and too varied for that, which puts the others in doubt too.
+ */
+function blankFills(values: Float32Array, [least, most]: readonly [number, number]): boolean {
+  let possible = 0;
+  let varied = 0;
+  let [latest, earlier] = [NaN, NaN];
+  for (let at = 0; at < values.length; at++) {
+    const value = values[at];
+    if (value >= least && value <= most) possible++;
+    else if (!Number.isNaN(value)) {
+      if (value !== latest && value !== earlier) [latest, earlier, varied] = [value, latest, varied + 1];
+      values[at] = NaN;
+    }
+  }
+  return varied <= 2 + possible / 10;
+}
+
 /** Presents a variable south to north, west to east and early to late, in our units. */
 export function orient(
   stored: AsStored,
   quantity: Quantity,
-): Pick<Reading, 'lats' | 'lons' | 'times' | 'read'> {
+): Pick<Reading, 'variable' | 'lats' | 'lons' | 'times' | 'read'> {
   const isSound =
     stored.lats.every((lat) => Math.abs(lat) <= 90.001) &&
     stored.lons.every((lon) => Math.abs(lon) <= 720) &&
@@ -61,7 +80,6 @@ export function orient(
     throw new Unusable('a grid needs two rows and two columns');
 
   const { measure, limits } = QUANTITIES[quantity];
-  const [least, most] = limits;
   const { factor, offset } = conversionFrom(stored.unit, measure);
 
   async function read(block: Block): Promise<Float32Array> {
@@ -80,12 +98,14 @@ export function orient(
     for (const step of steps) {
       for (const row of rows) {
         for (let column = 0; column < columns.length; column++) {
-          const value = stored.unpack(values[step + row + columns[column]]) * factor + offset;
-          oriented[at++] = value >= least && value <= most ? value : NaN;
+          oriented[at++] = stored.unpack(values[step + row + columns[column]]) * factor + offset;
         }
       }
     }
-    return oriented;
+    if (blankFills(oriented, limits)) return oriented;
+    throw new Error(
+      `The values of ${stored.variable} are impossible in "${stored.unit}". Correct the file's unit or packing.`,
+    );
   }
-  return { times: times.values, lats: lats.values, lons: lons.values, read };
+  return { variable: stored.variable, times: times.values, lats: lats.values, lons: lons.values, read };
 }

@@ -16,6 +16,7 @@ export const QUANTITIES = {
   wave_from: { measure: 'angle', limits: [-361, 361] },
   wave_to: { measure: 'angle', limits: [-361, 361] },
   wave_period: { measure: 'period', limits: [-0.1, 90] },
+  wave_frequency: { measure: 'frequency', limits: [0.011, 10] },
   wave_energy_period: { measure: 'period', limits: [-0.1, 90] },
   temperature: { measure: 'temperature', limits: [-8, 60] },
   salinity: { measure: 'salinity', limits: [-0.1, 90] },

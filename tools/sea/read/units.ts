@@ -29,13 +29,14 @@ const UNITS = {
     [/^rad(ians?)?$/, 1 / RADIANS_PER_DEGREE],
   ],
   period: [[/^s$/, 1]],
+  frequency: [[/^(hz|1?\/s)$/, 1]],
   temperature: [
     [/^(deg)?(c|celsius|celcius|centigrade)$/, 1],
     [/^(deg)?(k|kelvins?)$/, 1, -273.15],
     [/^(deg)?(f|fahrenheit)$/, 5 / 9, -160 / 9],
   ],
   salinity: [
-    [/^(|1|1\.?0?e-0?3|0?\.001|psu|pss(-?78)?|ppt|g\/kg|practicalsalinityunits?)$/, 1],
+    [/^(|1|1\.?0?e-0?3|0?\.001|numeric|psu|pss(-?78)?|ppt|g\/kg|practicalsalinityunits?)$/, 1],
     [/^kg\/kg$/, 1000],
   ],
   oxygen: [

@@ -49,3 +49,9 @@ export async function registerPhone(
   if (error) throw error;
   return token;
 }
+
+/** Earlier tests' vessels, operators and open alerts would all take part in a new alert or a sweep. */
+export async function clearTheSea(): Promise<void> {
+  await sql(`delete from notices; delete from alerts; delete from trips;
+             update profiles set role = 'mariner' where role = 'operator'`);
+}

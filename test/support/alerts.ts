@@ -21,6 +21,8 @@ import {
   until,
 } from '../../dev/stack';
 
+export { clearTheSea } from '../../dev/stack';
+
 export const minutesAgo = (minutes) => new Date(Date.now() - minutes * 60_000).toISOString();
 export const fixAt = ({ lat, lon }, ageMinutes = 0) => ({
   lat,
@@ -141,10 +143,4 @@ export async function family(marinerProfile = {}, contactProfile = {}) {
   // Without the invitations, their mailboxes hold only what a test is about.
   await sql(`delete from notices where about_id = $1`, [mariner.id]);
   return { mariner, contact, pending };
-}
-
-/** Earlier tests' vessels, operators and open alerts would all take part in a new alert or a sweep. */
-export function clearTheSea() {
-  return sql(`delete from notices; delete from alerts; delete from trips;
-              update profiles set role = 'mariner' where role = 'operator'`);
 }

@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
-import { ConsoleScreen, prepareConsole } from '@/features/console';
+import { ConsoleScreen, DeskBar, prepareConsole } from '@/features/console';
 import { LaunchCover } from '@/shared/components/LaunchCover';
 import type { Routes } from '@/shared/navigation/routes';
 import { useSessionStore } from '@/store/useSessionStore';
@@ -19,9 +19,16 @@ export function ConsoleNavigator(): ReactElement {
   if (status === 'restoring') return <LaunchCover />;
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ header: () => <DeskBar /> }}>
         {/* A lapsed sign-in has both, so the desk keeps what it shows and what was typed. */}
-        {account && <Stack.Screen name="Console" navigationKey={account.id} component={ConsoleScreen} />}
+        {account && (
+          <Stack.Screen
+            name="Console"
+            navigationKey={account.id}
+            component={ConsoleScreen}
+            options={{ headerShown: false }}
+          />
+        )}
         {status !== 'signed_in' && authScreens}
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,2 +1,3 @@
+export { DeskBar } from './components/DeskBar';
 export { prepareConsole } from './prepare';
 export { ConsoleScreen } from './screens/ConsoleScreen';

@@ -20,6 +20,8 @@ export const SHAPE_LOOKS: Record<ChartLine['kind'] | 'area' | 'accuracy', ShapeL
 /** A marker of higher `rank` lies over the others. */
 export const MARKER_LOOKS = {
   time: { rank: 1, size: 14, fill: palette.white, rim: palette.navy },
+  ended: { rank: 1, size: 18, fill: palette.muted, rim: palette.white },
+  attended: { rank: 2, size: 18, fill: palette.white, rim: palette.red },
   waypoint: { rank: 2, size: 18, fill: palette.navy, rim: palette.white },
   vessel: { rank: 3, size: 18, fill: palette.blue, rim: palette.white },
   own: { rank: 4, size: 20, fill: palette.blue, rim: palette.white },

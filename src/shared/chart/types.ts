@@ -5,7 +5,7 @@ import type { LatLon } from '@domain/geo';
 
 export interface ChartMarker {
   id: string;
-  kind: 'incident' | 'test' | 'report' | 'vessel' | 'waypoint' | 'time' | 'own';
+  kind: 'incident' | 'attended' | 'ended' | 'test' | 'report' | 'vessel' | 'waypoint' | 'time' | 'own';
   position: LatLon;
   label?: string;
   selected?: boolean;

@@ -3,11 +3,11 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import Scan from 'lucide-react-native/icons/scan';
 import Siren from 'lucide-react-native/icons/siren';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chart, type ChartHandle } from '@/shared/chart';
+import { Chart, type ChartHandle, type ChartView } from '@/shared/chart';
 import { Button } from '@/shared/components/Button';
 import { IconButton } from '@/shared/components/IconButton';
 import { Text } from '@/shared/components/Text';
@@ -30,6 +30,7 @@ function WaitingCall(): ReactElement | null {
       variant="danger"
       icon={Siren}
       label={t('desk.goToWaiting', { name: words.title(waiting[0]) })}
+      detail={waiting.length > 1 ? t('desk.moreWaiting', { more: waiting.length - 1 }) : undefined}
       style={styles.call}
       onPress={() => {
         deskActions.showList('open');
@@ -42,7 +43,8 @@ function WaitingCall(): ReactElement | null {
 export function DeskChart(): ReactElement {
   const { t } = useTranslation();
   const chart = useRef<ChartHandle>(null);
-  const shapes = useDeskShapes();
+  const [view, setView] = useState<ChartView>();
+  const shapes = useDeskShapes(view);
   const point = useDesk((desk) => desk.point);
   const inForm = useDesk(({ panel }) => panel === 'driftForm');
   const everyIncident = useQueue().data?.incidents.flatMap(({ fix }) => fix ?? []) ?? [];
@@ -50,7 +52,13 @@ export function DeskChart(): ReactElement {
 
   return (
     <>
-      <Chart ref={chart} accessibilityLabel={t('desk.chart.label')} onPress={deskActions.mark} {...shapes} />
+      <Chart
+        ref={chart}
+        accessibilityLabel={t('desk.chart.label')}
+        onPress={deskActions.mark}
+        onViewChange={setView}
+        {...shapes}
+      />
       <View style={[styles.overlay, styles.top]}>
         <WaitingCall />
       </View>

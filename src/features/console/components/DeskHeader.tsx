@@ -1,5 +1,4 @@
 import CircleUser from 'lucide-react-native/icons/circle-user';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { type ReactElement, useState } from 'react';
@@ -16,6 +15,7 @@ import type { Alarm } from '../hooks/useAlarm';
 import { useQueue, useServerNow } from '../hooks/useQueue';
 import { useSeaCoverage } from '../hooks/useSeaCoverage';
 import { AccountDialog } from './AccountDialog';
+import { DeskBar } from './DeskBar';
 
 function Vitals(): ReactElement {
   const { t } = useTranslation();
@@ -56,40 +56,28 @@ interface Props {
 
 export function DeskHeader({ alarm, compact }: Props): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const [accountOpen, setAccountOpen] = useState(false);
   return (
-    <View role="banner" style={[styles.header, compact && styles.compact]}>
-      <View style={styles.line}>
-        <LifeBuoy size={26} color={palette.cyan} />
-        <Text variant="heading" role="heading" color={palette.white} style={styles.name}>
-          {format.line(t('common.appName'), t('desk.title'))}
-        </Text>
-        {!compact && <Vitals />}
-        <IconButton
-          icon={alarm.blocked ? VolumeX : Volume2}
-          color={alarm.blocked || alarm.sounding ? palette.amber : palette.white}
-          label={t('desk.testAlarm')}
-          onPress={alarm.test}
-        />
-        <IconButton
-          icon={CircleUser}
-          color={palette.white}
-          label={t('desk.account.title')}
-          onPress={() => setAccountOpen(true)}
-        />
-      </View>
-      {compact && <Vitals />}
+    <DeskBar below={compact && <Vitals />}>
+      {!compact && <Vitals />}
+      <IconButton
+        icon={alarm.blocked ? VolumeX : Volume2}
+        color={alarm.blocked || alarm.sounding ? palette.amber : palette.white}
+        label={t('desk.testAlarm')}
+        onPress={alarm.test}
+      />
+      <IconButton
+        icon={CircleUser}
+        color={palette.white}
+        label={t('desk.account.title')}
+        onPress={() => setAccountOpen(true)}
+      />
       {accountOpen && <AccountDialog onClose={() => setAccountOpen(false)} />}
-    </View>
+    </DeskBar>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingLeft: 20, paddingRight: space.sm, backgroundColor: palette.navy },
-  compact: { paddingBottom: space.sm },
-  line: { minHeight: 60, flexDirection: 'row', alignItems: 'center' },
-  name: { flexGrow: 1, flexShrink: 1, marginHorizontal: space.md },
   vitals: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   figures: { fontSize: 13, fontVariant: ['tabular-nums'] },
 });

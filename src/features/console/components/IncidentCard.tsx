@@ -21,7 +21,7 @@ export function IncidentCard({ incident }: { incident: Incident }): ReactElement
   const format = useFormat();
   const words = useIncidentWords();
   const now = useServerNow();
-  const { id, kind, state, fix, ending, aboard, raised_at, received_at } = incident;
+  const { id, kind, state, fix, ending, acknowledgement, aboard, raised_at, received_at } = incident;
   const selected = useDesk(({ incidentId }) => incidentId === id);
   const late = Date.parse(received_at) - Date.parse(raised_at) >= LATE_MS;
 
@@ -60,6 +60,11 @@ export function IncidentCard({ incident }: { incident: Incident }): ReactElement
             raised: format.when(raised_at),
             received: format.when(received_at),
           })}
+        </Text>
+      )}
+      {!ending && acknowledgement && (
+        <Text variant="caption">
+          {t('incident.owner', { name: words.operator(acknowledgement.operator_name) })}
         </Text>
       )}
     </Card>

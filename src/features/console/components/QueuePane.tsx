@@ -1,6 +1,5 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Inbox from 'lucide-react-native/icons/inbox';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,18 +16,7 @@ import { deskActions, useDesk } from '../hooks/useDesk';
 import { useHistory } from '../hooks/useHistory';
 import { useQueue } from '../hooks/useQueue';
 import { IncidentList } from './IncidentList';
-
-function OpenIncidents(): ReactElement {
-  const { t } = useTranslation();
-  const { data, isError } = useQueue();
-  let blank = <LoadingCards />;
-  if (isError) {
-    blank = <BlankState icon={WifiOff} title={t('desk.unknown.title')} message={t('desk.unknown.message')} />;
-  } else if (data) {
-    blank = <BlankState icon={Inbox} title={t('desk.open.none')} message={t('desk.open.hint')} />;
-  }
-  return <IncidentList incidents={data?.incidents} blank={blank} />;
-}
+import { OpenIncidents } from './OpenIncidents';
 
 function ClosedIncidents(): ReactElement {
   const { t } = useTranslation();

@@ -6,6 +6,8 @@ import { useSessionStore } from '@/store/useSessionStore';
 
 interface Desk {
   list: 'open' | 'closed';
+  /** Narrows the open list, but never the chart or the alarm. */
+  search: string;
   /** What fills the side panel. A poll never changes it, so a click cannot land on another incident. */
   panel: 'incident' | 'driftForm' | 'drift' | 'share' | null;
   incidentId: string | null;
@@ -21,12 +23,19 @@ interface Desk {
 const NOTHING_OPEN = { panel: null, incidentId: null, driftId: null, point: null };
 
 /** What the operator has in front of them. */
-export const useDesk = create<Desk>(() => ({ ...NOTHING_OPEN, list: 'open', drafts: {}, recipients: {} }));
+export const useDesk = create<Desk>(() => ({
+  ...NOTHING_OPEN,
+  list: 'open',
+  search: '',
+  drafts: {},
+  recipients: {},
+}));
 
 const { setState, getState, getInitialState } = useDesk;
 
 export const deskActions = {
-  showList: (list: Desk['list']): void => setState({ list }),
+  showList: (list: Desk['list']): void => setState({ list, search: '' }),
+  search: (search: string): void => setState({ search }),
   showIncident: (incidentId: string): void => setState({ ...NOTHING_OPEN, panel: 'incident', incidentId }),
   showNothing: (): void => setState(NOTHING_OPEN),
   mark: (point: LatLon | null): void => setState({ point }),

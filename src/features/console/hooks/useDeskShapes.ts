@@ -1,7 +1,9 @@
+import { isOpen } from '@domain/alert';
 import type { Incident } from '@domain/console';
 
-import type { ChartMarker, ChartProps } from '@/shared/chart';
+import type { ChartMarker, ChartProps, ChartView } from '@/shared/chart';
 
+import { markersInSight } from '../service/markers-in-sight';
 import { deskActions, useDesk } from './useDesk';
 import { useIncident } from './useIncident';
 import { useIncidentWords } from './useIncidentWords';
@@ -9,8 +11,14 @@ import { useQueue } from './useQueue';
 
 type DeskShapes = Required<Pick<ChartProps, 'markers' | 'lines' | 'areas' | 'fit'>>;
 
-/** Every open incident, and of the one in hand its vessels and its drift. */
-export function useDeskShapes(): DeskShapes {
+function markerKind({ kind, state }: Incident, selected: boolean): ChartMarker['kind'] {
+  if (!isOpen(state)) return 'ended';
+  if (state === 'acknowledged' && !selected) return 'attended';
+  return kind === 'report' ? 'report' : 'incident';
+}
+
+/** The queue's incidents in view, and of the one in hand its vessels and its drift. */
+export function useDeskShapes(view: ChartView | undefined): DeskShapes {
   const words = useIncidentWords();
   const panel = useDesk((desk) => desk.panel);
   const incidentId = useDesk((desk) => desk.incidentId);
@@ -19,13 +27,13 @@ export function useDeskShapes(): DeskShapes {
   const { incident, detail } = useIncident(incidentId);
 
   function incidentMarker(each: Incident): ChartMarker[] {
-    const { id, kind, fix } = each;
+    const { id, fix } = each;
     if (!fix) return [];
     const selected = id === incidentId;
     return [
       {
         id,
-        kind: kind === 'report' ? 'report' : 'incident',
+        kind: markerKind(each, selected),
         position: fix,
         selected,
         label: selected ? words.title(each) : undefined,
@@ -44,7 +52,7 @@ export function useDeskShapes(): DeskShapes {
 
   const framed = [...(panel === null ? others : scene).map(({ position }) => position)];
   return {
-    markers: [...others, ...scene, ...marked],
+    markers: [...(view ? markersInSight(others, view) : []), ...scene, ...marked],
     lines: [],
     areas: [],
     fit: {

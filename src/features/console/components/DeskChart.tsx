@@ -1,5 +1,6 @@
 import { formatPosition } from '@domain/notation';
 import Crosshair from 'lucide-react-native/icons/crosshair';
+import Route from 'lucide-react-native/icons/route';
 import Scan from 'lucide-react-native/icons/scan';
 import Siren from 'lucide-react-native/icons/siren';
 import X from 'lucide-react-native/icons/x';
@@ -8,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chart, type ChartHandle, type ChartView } from '@/shared/chart';
+import { Badge } from '@/shared/components/Badge';
 import { Button } from '@/shared/components/Button';
 import { IconButton } from '@/shared/components/IconButton';
 import { Text } from '@/shared/components/Text';
@@ -44,7 +46,7 @@ export function DeskChart(): ReactElement {
   const { t } = useTranslation();
   const chart = useRef<ChartHandle>(null);
   const [view, setView] = useState<ChartView>();
-  const shapes = useDeskShapes(view);
+  const { demo, ...shapes } = useDeskShapes(view);
   const point = useDesk((desk) => desk.point);
   const inForm = useDesk(({ panel }) => panel === 'driftForm');
   const everyIncident = useQueue().data?.incidents.flatMap(({ fix }) => fix ?? []) ?? [];
@@ -61,6 +63,7 @@ export function DeskChart(): ReactElement {
       />
       <View style={[styles.overlay, styles.top]}>
         <WaitingCall />
+        {demo && <Badge solid tone="warning" label={t('desk.chart.demo')} />}
       </View>
       <View style={styles.tools}>
         {subject.length > 0 && (
@@ -86,6 +89,11 @@ export function DeskChart(): ReactElement {
             <Text variant="strong" selectable>
               {formatPosition(point)}
             </Text>
+            <Button
+              icon={Route}
+              label={t('rescueDrift.fromHere')}
+              onPress={() => deskActions.startDrift(null, point)}
+            />
             <IconButton icon={X} label={t('common.close')} onPress={() => deskActions.mark(null)} />
           </View>
         </View>

@@ -9,6 +9,7 @@ import { useIncident } from '../hooks/useIncident';
 import { useIncidentWords } from '../hooks/useIncidentWords';
 import { Acknowledgement } from './Acknowledgement';
 import { EndingActions } from './EndingActions';
+import { DriftButtons, EarlierDrifts } from './IncidentDrifts';
 import { IncidentFacts } from './IncidentFacts';
 import { IncidentNotices } from './IncidentNotices';
 import { IncidentPosition } from './IncidentPosition';
@@ -38,6 +39,7 @@ export function IncidentPanel({ id, onBack }: Props): ReactElement {
           <IncidentPosition incident={incident} />
           <IncidentNotices incident={incident} />
           <Acknowledgement incident={incident} />
+          <DriftButtons incidentId={id} />
           <IncidentFacts incident={incident} detail={detail} />
           <CentreCard advice={advice} />
         </>
@@ -46,6 +48,7 @@ export function IncidentPanel({ id, onBack }: Props): ReactElement {
       {detail && (
         <>
           <PeopleTold detail={detail} />
+          <EarlierDrifts incidentId={id} />
           <Timeline events={detail.timeline} />
         </>
       )}

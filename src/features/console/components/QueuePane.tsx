@@ -1,5 +1,6 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Inbox from 'lucide-react-native/icons/inbox';
+import Route from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -55,6 +56,12 @@ export function QueuePane(): ReactElement {
       </Text>
       {list === 'open' ? <OpenIncidents /> : <ClosedIncidents />}
       <View style={styles.footer}>
+        <Button
+          variant="secondary"
+          icon={Route}
+          label={t('drift.form.title')}
+          onPress={() => deskActions.startDrift(null)}
+        />
         <Button
           variant="outline"
           icon={other === 'open' ? Inbox : Archive}

@@ -1,6 +1,7 @@
 import { isOpen } from '@domain/alert';
 import type { Incident } from '@domain/console';
 
+import { useDriftShapes } from '@/features/drift';
 import type { ChartMarker, ChartProps, ChartView } from '@/shared/chart';
 
 import { markersInSight } from '../service/markers-in-sight';
@@ -8,8 +9,9 @@ import { deskActions, useDesk } from './useDesk';
 import { useIncident } from './useIncident';
 import { useIncidentWords } from './useIncidentWords';
 import { useQueue } from './useQueue';
+import { useRescueDrift, useRescueDrifts } from './useRescueDrifts';
 
-type DeskShapes = Required<Pick<ChartProps, 'markers' | 'lines' | 'areas' | 'fit'>>;
+type DeskShapes = Required<Pick<ChartProps, 'markers' | 'lines' | 'areas' | 'fit'>> & { demo: boolean };
 
 function markerKind({ kind, state }: Incident, selected: boolean): ChartMarker['kind'] {
   if (!isOpen(state)) return 'ended';
@@ -22,9 +24,13 @@ export function useDeskShapes(view: ChartView | undefined): DeskShapes {
   const words = useIncidentWords();
   const panel = useDesk((desk) => desk.panel);
   const incidentId = useDesk((desk) => desk.incidentId);
+  const driftId = useDesk((desk) => desk.driftId);
   const point = useDesk((desk) => desk.point);
   const queue = useQueue().data?.incidents ?? [];
   const { incident, detail } = useIncident(incidentId);
+  const latestId = useRescueDrifts(incidentId, panel === 'incident').data?.[0]?.id ?? null;
+  const drift = useRescueDrift(panel === 'incident' ? latestId : driftId).data;
+  const course = useDriftShapes(drift);
 
   function incidentMarker(each: Incident): ChartMarker[] {
     const { id, fix } = each;
@@ -48,16 +54,22 @@ export function useDeskShapes(view: ChartView | undefined): DeskShapes {
     fix ? [{ id: user_id, kind: 'vessel', position: fix, label: vessel_name ?? name }] : [],
   );
   const scene = [...(incident ? incidentMarker(incident) : []), ...vessels];
+  // On this chart red is an incident, so a drift's start looks like its other hours.
+  const hours = course.markers.map((marker): ChartMarker => ({ ...marker, kind: 'time' }));
   const marked: ChartMarker[] = point ? [{ id: 'point', kind: 'waypoint', position: point }] : [];
 
-  const framed = [...(panel === null ? others : scene).map(({ position }) => position)];
+  const framed = [
+    ...(panel === null ? others : scene).map(({ position }) => position),
+    ...(course.fit?.points ?? []),
+  ];
   return {
-    markers: [...(view ? markersInSight(others, view) : []), ...scene, ...marked],
-    lines: [],
-    areas: [],
+    markers: [...hours, ...(view ? markersInSight(others, view) : []), ...scene, ...marked],
+    lines: course.lines,
+    areas: course.areas,
     fit: {
-      key: [incidentId, detail !== undefined].join(),
+      key: [incidentId, detail !== undefined, drift?.id].join(),
       points: panel === 'driftForm' ? [] : framed,
     },
+    demo: drift?.demo ?? false,
   };
 }

@@ -1,6 +1,4 @@
 import {
-  type DriftDetail,
-  driftDetailSchema,
   type DriftShare,
   driftSharesSchema,
   driftSummariesSchema,
@@ -15,10 +13,6 @@ import { server } from '@/shared/supabase/client';
 
 export function fetchRescueDrifts(incidentId: string | null, signal: AbortSignal): Promise<DriftSummary[]> {
   return server.rpc('rescue_drifts', { alert_id: incidentId }, driftSummariesSchema, { signal });
-}
-
-export function fetchDrift(id: string, signal: AbortSignal): Promise<DriftDetail> {
-  return server.rpc('load_drift', { drift_id: id }, driftDetailSchema, { signal });
 }
 
 export function fetchOffered(incidentId: string, signal: AbortSignal): Promise<Recipient[]> {

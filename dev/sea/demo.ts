@@ -14,11 +14,11 @@ import { WEATHER } from './weather';
 export const DEMO_AREA: Box = { south: 39, north: 45, west: -13, east: -7 };
 const NODES_PER_DEGREE = 60;
 
-/** Publishes generated data from 7 days back to 6 ahead, marked DEMO, unless today's is already there. */
+/** Publishes generated data for the widest plan's window, marked DEMO, unless today's is already there. */
 export async function publishDemoSea(db: SupabaseClient): Promise<void> {
   const today = Math.floor(Date.now() / DAY_MS) * DAY_MS;
-  // Half a day more covers the local days of any time zone.
-  const [from, to] = [today - 7.5 * DAY_MS, today + 7 * DAY_MS];
+  // A day more either way covers the local days of any time zone, and the last one a drift from them.
+  const [from, to] = [today - 8 * DAY_MS, today + 7 * DAY_MS];
   const earlier = (await openSea(db)).grids.filter((grid) => grid.demo);
   if (earlier.some(({ times }) => lastOf(times) === to)) return;
 

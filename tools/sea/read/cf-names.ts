@@ -14,6 +14,9 @@ const currentNames = (way: string, axis: string): string[] => [
   `surface_geostrophic_${way}_sea_water_velocity`,
 ];
 
+/** After the plain spellings above, and before the currents that are only a part of the surface's. */
+const RANK_WITH_NO_STANDARD_NAME = 4.5;
+
 const STANDARD_NAMES: Names = {
   current_u: currentNames('eastward', 'x'),
   current_v: currentNames('northward', 'y'),
@@ -210,7 +213,7 @@ export function identify(variable: Variable): Match | null {
   const match = standard ?? (/^\w+_\w+( \w+)?$/.test(standardName) ? null : named);
   if (!match) return null;
 
-  const rank = (standard?.rank ?? 50) * 100 + (named?.rank ?? 50);
+  const rank = (standard?.rank ?? RANK_WITH_NO_STANDARD_NAME) * 100 + (named?.rank ?? 50);
   if (!isSeabed(match.quantity))
     return /bottom|sea ?floor/.test(description) ? null : { quantity: match.quantity, rank };
   const positive = textOf(variable, 'positive').toLowerCase();

@@ -26,6 +26,7 @@ export async function readContents(path: string, onClose: (close: () => void) =>
   if (magic.startsWith('\x89HDF')) return readCf(await openNetcdf4(path, onClose));
   if (magic.startsWith('CDF\x05'))
     throw new Error(`${path} is in the CDF-5 format. Convert it with "nccopy -k nc4".`);
+  if (/^(PK\x03\x04|\x1f\x8b|BZh)/.test(magic)) throw new Error(`${path} is compressed. Unpack it first.`);
   // A bulletin's heading may come before the first message.
   if (/GRIB...[\x01\x02]/s.test(magic)) return readGrib(file, path, onClose);
   throw new Error(`${path} is not a NetCDF or GRIB file.`);

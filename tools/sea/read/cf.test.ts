@@ -10,6 +10,7 @@ import {
   MIDDLE,
   near,
   netcdf,
+  times,
   valuesIn,
   wind,
 } from '../../../test/support/sea-files';
@@ -17,6 +18,7 @@ import { decodeTimes } from './cf-time';
 import { conversionFrom } from './units';
 
 const slope = ({ time, lat, lon }) => time / 12 + (lat - 30) * 2 + ((lon + 42) % 360) * 5;
+const steps = (first, step) => Array.from({ length: 20 }, (_, at) => first + at * step);
 const BETWEEN = [{ lat: 30.25, lon: -40.5 }, hour(9)];
 const ON_SLOPE = near({ wind_u: 0.75 + 0.5 + 7.5, wind_v: 1 });
 
@@ -32,6 +34,10 @@ describe.each([
     ['north to south', { ...AXES, lat: lats(32, 31, 30) }],
     ['east to west', { ...AXES, lon: lons(-40, -41, -42) }],
     ['0–360°', { ...AXES, lon: lons(318, 319, 320) }],
+    [
+      'a window inside a larger grid',
+      { time: times(...steps(-30, 6)), lat: lats(...steps(40, -1)), lon: lons(...steps(-42, 0.2)) },
+    ],
     ['uneven rows', { ...AXES, lat: lats(30, 30.1, 30.2, 30.3, 32) }],
     ['longitude before latitude', { time: AXES.time, lon: AXES.lon, lat: AXES.lat }],
   ])('is interpolated in space and time: %s', async (_, axes) => {

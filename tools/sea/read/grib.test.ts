@@ -35,6 +35,21 @@ test.each([
   );
 });
 
+test.each([
+  [0, 12 * 20 + 9],
+  [1, 9 * 20 + 12],
+])('a window inside a larger grid is read from its own place (%i)', async (jPointsAreConsecutive, index) => {
+  const keys = {
+    Ni: 20,
+    Nj: 20,
+    latitudeOfLastGridPointInDegrees: 13,
+    longitudeOfLastGridPointInDegrees: 337,
+  };
+  const values = Array.from({ length: 400 }, (_, at) => at / 10);
+  const path = grib(winds({ ...keys, jPointsAreConsecutive }, values));
+  expect((await valuesIn(path, { lat: 20, lon: -33 })).wind_u).toBeCloseTo(index / 10);
+});
+
 test('a global grid that starts at 180°, as ECMWF publishes it, joins up', async () => {
   const keys = {
     longitudeOfFirstGridPointInDegrees: 180,

@@ -77,7 +77,7 @@ function readerOf(path: string, messages: Message[], newScratch: () => Scratch):
   let decoded: Promise<Scratch> | undefined;
   return async ({ steps, rows, columns }) => {
     const scratch = await (decoded ??= decode(path, messages, newScratch()));
-    const lines = isByColumn ? columns : rows;
+    const [lines, along] = isByColumn ? [columns, rows] : [rows, columns];
     const size = span(lines) * lineLength;
     const values = new Float32Array(span(steps) * size);
     for (let step = 0; step < span(steps); step++) {
@@ -86,7 +86,10 @@ function readerOf(path: string, messages: Message[], newScratch: () => Scratch):
         values.subarray(step * size, (step + 1) * size),
       );
     }
-    return { values, strides: isByColumn ? [size, 1, lineLength] : [size, lineLength, 1] };
+    return {
+      values: values.subarray(along[0]),
+      strides: isByColumn ? [size, 1, lineLength] : [size, lineLength, 1],
+    };
   };
 }
 

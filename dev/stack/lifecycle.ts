@@ -1,8 +1,9 @@
+import { serviceClient } from './clients';
 import { closeDatabase } from './database';
 import { writeFunctionSettings } from './function-settings';
 import { localUrl, ports } from './ports';
 import { startSenders } from './senders/server';
-import { currentSources, forgetState, localSupabase, readState, writeState } from './state';
+import { currentSources, forgetDatabase, readState, writeState } from './state';
 import { findSupabaseCli } from './supabase-cli';
 import { until } from './until';
 
@@ -47,11 +48,12 @@ export async function startSupabase({ wipe }: StackOptions): Promise<RunningStac
 
   console.error(`Starting Supabase${mustWipe ? ' on an empty database' : ''}…`);
   try {
-    if (mustWipe) forgetState();
+    if (mustWipe) forgetDatabase();
     await (mustWipe ? cli.reset() : cli.start());
     await until('the functions to load', functionsAnswer, START_TIMEOUT_MS);
     writeState({ ...sources, address: await cli.address() });
-    localSupabase();
+    // The Docker-free CLI sets up its roles on the first query, and two first queries at once collide.
+    await serviceClient().from('profiles').select('id').limit(1).throwOnError();
   } catch (error) {
     await cli.stop();
     throw error;

@@ -1,7 +1,7 @@
 import { afterEach, expect, test, vi } from 'vitest';
 
 import { ports } from './ports';
-import { forgetState, localSupabase, writeState } from './state';
+import { forgetDatabase, localSupabase, writeState } from './state';
 
 afterEach(() => void vi.unstubAllEnvs());
 
@@ -15,7 +15,7 @@ function addressOnRecord(address) {
   try {
     return localSupabase();
   } finally {
-    forgetState();
+    forgetDatabase();
   }
 }
 

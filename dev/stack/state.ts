@@ -1,4 +1,4 @@
-import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
 import { PROJECT_ROOT } from '../../tools/command-line';
@@ -29,9 +29,10 @@ export function writeState(state: StackState): void {
   writeFileSync(stateFile(), JSON.stringify(state));
 }
 
-/** Makes the next start rebuild the database. */
-export function forgetState(): void {
-  rmSync(stateFile(), { force: true });
+/** Makes the next start rebuild the database. The keys stay, since Metro's cache depends on them. */
+export function forgetDatabase(): void {
+  const state = readState();
+  if (state) writeState({ ...state, migrations: ['unknown'] });
 }
 
 /** The local Supabase's address and keys. Every helper gets them here, so none can reach another server. */

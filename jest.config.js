@@ -12,6 +12,7 @@ function phone(platform) {
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/test/jest/setup.ts',
     ],
+    transform: { ...preset.transform, '\\.pack$': '<rootDir>/test/jest/asset-path.js' },
     moduleNameMapper: {
       '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
       ...preset.moduleNameMapper,

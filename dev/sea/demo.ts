@@ -17,7 +17,7 @@ const NODES_PER_DEGREE = 60;
 /** Publishes generated data for the widest plan's window, marked DEMO, unless today's is already there. */
 export async function publishDemoSea(db: SupabaseClient): Promise<void> {
   const today = Math.floor(Date.now() / DAY_MS) * DAY_MS;
-  // A day more either way covers the local days of any time zone, and the last one a drift from them.
+  // A day more either way covers the local days of any time zone.
   const [from, to] = [today - 8 * DAY_MS, today + 7 * DAY_MS];
   const earlier = (await openSea(db)).grids.filter((grid) => grid.demo);
   if (earlier.some(({ times }) => lastOf(times) === to)) return;

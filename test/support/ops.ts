@@ -12,7 +12,7 @@ export function runOpsWith({ url = '', secretKey = '' }, ...args: string[]) {
     SUPABASE_SECRET_KEY: secretKey,
   };
   return new Promise<{ code: number; stdout: string; stderr: string }>((resolve) => {
-    const command = ['--import', 'tsx', 'tools/ops/main.ts', ...args];
+    const command = ['--require', 'tsx/cjs', 'tools/ops/main.ts', ...args];
     execFile(
       process.execPath,
       command,

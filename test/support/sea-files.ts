@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { afterAll, expect } from 'vitest';
 
 import { writeNetcdf3, writeNetcdf4 } from '../../dev/sea/netcdf';
-import { readPoint } from '../../supabase/functions/_shared/sea/point.ts';
+import { readValues } from '../../supabase/functions/_shared/sea/point.ts';
 import { HOUR_MS } from '../../supabase/functions/_shared/sea/series.ts';
 import { withFiles } from '../../tools/sea/files';
 
@@ -90,10 +90,10 @@ export function grib(messages, { sample = 'regular_ll_sfc_grib2', grid = GRIB_GR
   return path;
 }
 
-/** What files hold at a point. The coast is left out, since it takes a second to load. */
+/** What files hold at a point, without what is missing there. */
 export function valuesIn(paths, position = MIDDLE, time = hour(0)) {
-  return withFiles([paths].flat(), async ({ grids }) => {
-    const { values } = await readPoint({ grids, land: async () => [] }, position, [time]);
+  return withFiles([paths].flat(), async (sea) => {
+    const { values } = await readValues(sea, position, [time]);
     return Object.fromEntries(Object.entries(values[0]).filter(([, value]) => value !== null));
   });
 }

@@ -1,3 +1,4 @@
+// Run under tsx's CommonJS hook alone: its ES module hook takes 600 MB to load the HDF5 library.
 import { readdirSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';

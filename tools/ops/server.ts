@@ -1,3 +1,5 @@
+import { createRequire } from 'node:module';
+
 import type { SupabaseClient } from '@supabase/supabase-js';
 
 import { readProjectUrl } from '../public-settings';
@@ -19,7 +21,7 @@ export function serverSettings(): ServerSettings {
 /** A client with the secret key. The SDK loads here, so that commands which need no server start fast. */
 export async function connect(): Promise<SupabaseClient> {
   const { url, secretKey } = serverSettings();
-  const { createNodeClient } = await import('../node-client');
+  const { createNodeClient }: typeof import('../node-client') = createRequire(__filename)('../node-client');
   return createNodeClient(url, secretKey);
 }
 

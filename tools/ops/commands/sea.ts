@@ -1,7 +1,7 @@
 import type { Command } from 'commander';
 
 import type { LatLon } from '@domain/geo';
-import { type PointValues, readPoint } from '../../../supabase/functions/_shared/sea/point.ts';
+import { type PointValues, readValues } from '../../../supabase/functions/_shared/sea/point.ts';
 import { DAY_MS, lastOf } from '../../../supabase/functions/_shared/sea/series.ts';
 import { openSea } from '../../../supabase/functions/_shared/sea/store.ts';
 import { type FileSea, withFiles } from '../../sea/files';
@@ -71,7 +71,7 @@ async function dropOldData({ before = Date.now() - KEPT_DAYS * DAY_MS }: { befor
 async function showPoint(sea: FileSea, { at, time, json }: PointOptions): Promise<void> {
   const starts = sea.grids.flatMap(({ times }) => times[0] ?? []);
   const when = time ?? (starts.length > 0 ? Math.min(...starts) : Date.now());
-  const [values] = (await readPoint(sea, at, [when])).values;
+  const [values] = (await readValues(sea, at, [when])).values;
   const held = (Object.keys(UNITS) as (keyof PointValues)[]).filter((key) =>
     sea.grids.some(({ field }) => field === key.replace(/_[uv]$/, '')),
   );

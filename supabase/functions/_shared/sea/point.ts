@@ -45,29 +45,38 @@ function valuesOf(found: Map<Field, Snapshot>): PointValues {
   };
 }
 
+const isAshore = async (sea: Sea, position: LatLon): Promise<boolean> =>
+  isOnLand(await sea.land(boxAround(position, 1)), position);
+
+interface PointSeries {
+  values: PointValues[];
+  grids: Grid[];
+}
+
 /** Every field at one position for each of some times, and the grids that gave them. */
+export async function readValues(sea: Sea, position: LatLon, times: number[]): Promise<PointSeries> {
+  const query = { box: boxAround(position, 1), from: Math.min(...times), to: Math.max(...times) };
+  const windows = await Promise.all(FIELDS.map((field) => loadField(sea.grids, field, query)));
+  const sampled = times.map((time) =>
+    FIELDS.map((field, index) => [field, windows[index].at(time)] as const).filter(
+      ([, snapshot]) =>
+        snapshot.sample(position.lat, position.lon) && !(snapshot.borrowed && snapshot.onEmptyNode),
+    ),
+  );
+  // Only a wet point may borrow. In open water none does, so the coast is not loaded.
+  const isDry = sampled.flat().some(([, { borrowed }]) => borrowed) && (await isAshore(sea, position));
+  const found = sampled.map((samples) => samples.filter(([, { borrowed }]) => !(borrowed && isDry)));
+  return {
+    values: found.map((samples) => valuesOf(new Map(samples))),
+    grids: [...new Set(found.flat().flatMap(([, { used }]) => used))],
+  };
+}
+
 export async function readPoint(
   sea: Sea,
   position: LatLon,
   times: number[],
-): Promise<{ values: PointValues[]; grids: Grid[]; onLand: boolean }> {
-  const query = { box: boxAround(position, 1), from: Math.min(...times), to: Math.max(...times) };
-  const [land, windows] = await Promise.all([
-    sea.land(query.box),
-    Promise.all(FIELDS.map((field) => loadField(sea.grids, field, query))),
-  ]);
-  const onLand = isOnLand(land, position);
-  const grids = new Set<Grid>();
-  const values = times.map((time) => {
-    const found = new Map<Field, Snapshot>();
-    FIELDS.forEach((field, index) => {
-      const snapshot = windows[index].at(time);
-      if (!snapshot.sample(position.lat, position.lon)) return;
-      if (snapshot.borrowed && (onLand || snapshot.onEmptyNode)) return;
-      found.set(field, snapshot);
-      for (const grid of snapshot.used) grids.add(grid);
-    });
-    return valuesOf(found);
-  });
-  return { values, grids: [...grids], onLand };
+): Promise<PointSeries & { onLand: boolean }> {
+  const [series, onLand] = await Promise.all([readValues(sea, position, times), isAshore(sea, position)]);
+  return { ...series, onLand };
 }

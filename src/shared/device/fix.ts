@@ -6,8 +6,8 @@ export const deviceFixSchema = latLonSchema.extend({
   accuracyM: z.number().nullable(),
   speedMs: z.number().nullable(),
   courseDeg: z.number().nullable(),
-  /** When it was measured, on the phone's clock. */
-  at: z.number(),
+  /** When it was measured, on the phone's clock. A `Date` holds nothing later than the maximum. */
+  at: z.number().min(0).max(8.64e15),
 });
 export type DeviceFix = z.infer<typeof deviceFixSchema>;
 

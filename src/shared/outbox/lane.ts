@@ -1,7 +1,9 @@
 import type { Clock } from '@/shared/device/clock';
-import { type Limits, LONGEST_TIMEOUT_MS, USUAL_TIMEOUT_MS } from '@/shared/supabase/connection';
+import type { Limits } from '@/shared/supabase/connection';
 import { isRefusal, ServerError, unreachable } from '@/shared/supabase/server-error';
 import { warn } from '@/shared/warn';
+
+import { createPace } from './pace';
 
 /** One request's worth of what waits. */
 export interface Parcel {
@@ -30,8 +32,8 @@ export interface Lane {
 
 interface LaneSetup {
   clock: Clock;
-  /** The oldest parcel that has not been passed over in this round. */
-  next(passed: ReadonlySet<string>): Promise<Parcel | undefined> | Parcel | undefined;
+  /** The oldest parcel that this round has not passed over, holding at most that share of a full batch. */
+  next(passed: ReadonlySet<string>, share: number): Promise<Parcel | undefined> | Parcel | undefined;
   onStatus?(status: LaneStatus): void;
 }
 
@@ -45,13 +47,13 @@ function asProblem(error: unknown): ServerError {
 }
 
 export function createLane({ clock, next, onStatus }: LaneSetup): Lane {
+  // A restart leaves it alone, or a link that is both slow and flickering would never get a long enough try.
+  const pace = createPace(clock);
   let round: AbortController | undefined;
   let resting = Promise.resolve();
   let nudged = false;
   let callOffPause: (() => void) | undefined;
   let pauseMs = FIRST_PAUSE_MS;
-  // A restart leaves this alone, or a link that is both slow and flickering would never get a long enough try.
-  let timeoutMs = USUAL_TIMEOUT_MS;
   let problem: ServerError | null = null;
 
   /** Rejects if it has to leave something waiting. */
@@ -59,16 +61,16 @@ export function createLane({ clock, next, onStatus }: LaneSetup): Lane {
     const passed = new Map<string, ServerError>();
     while (round === own) {
       nudged = false;
-      const parcel = await next(new Set(passed.keys()));
+      const parcel = await next(new Set(passed.keys()), pace.share());
       if (!parcel || round !== own) break;
       onStatus?.({ trying: true, nextTryAt: null, problem });
       try {
-        await parcel.send({ timeoutMs, signal: own.signal });
+        await pace.time((timeoutMs) => parcel.send({ timeoutMs, signal: own.signal }));
       } catch (error) {
         const failure = asProblem(error);
-        if (parcel.refuse && isRefusal(failure)) await parcel.refuse(failure);
-        // An SOS that the server chokes on must not hold up a later one.
-        else if (!parcel.refuse && failure.code !== 'no_answer') passed.set(parcel.id, failure);
+        // An SOS that is never confirmed must not hold up a later one.
+        if (!parcel.refuse) passed.set(parcel.id, failure);
+        else if (isRefusal(failure)) await parcel.refuse(failure);
         else throw failure;
       }
     }
@@ -76,12 +78,12 @@ export function createLane({ clock, next, onStatus }: LaneSetup): Lane {
   }
 
   async function finish(own: AbortController, failure: ServerError | null): Promise<void> {
-    if (round !== own) return;
+    // A try that was overtaken may have taken on a change that the lane, now at rest, has not seen.
+    if (round !== own) return step();
     round = undefined;
     problem = failure;
     if (!failure) {
       pauseMs = FIRST_PAUSE_MS;
-      timeoutMs = USUAL_TIMEOUT_MS;
       onStatus?.(AT_REST);
       if (nudged) await step();
       return;
@@ -92,7 +94,6 @@ export function createLane({ clock, next, onStatus }: LaneSetup): Lane {
     });
     const nextTryAt = clock.now() + pauseMs;
     pauseMs = Math.min(pauseMs * 2, LONGEST_PAUSE_MS);
-    timeoutMs = Math.min(timeoutMs * 2, LONGEST_TIMEOUT_MS);
     onStatus?.({ trying: false, nextTryAt, problem });
   }
 

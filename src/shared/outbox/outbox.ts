@@ -81,9 +81,11 @@ export function createOutbox({ clock, database, server, session, ...device }: Ou
   const otherAlerts = createLane({ clock, next: () => alerts().find(({ refuse }) => refuse) });
   const routine = createLane({
     clock,
-    async next() {
+    async next(_passed, share) {
       await showBacklog();
-      return state.getState().sos.trying ? undefined : items.oldestParcel(database, accountId(), kinds);
+      return state.getState().sos.trying
+        ? undefined
+        : items.oldestParcel(database, accountId(), kinds, share);
     },
   });
 
@@ -110,7 +112,7 @@ export function createOutbox({ clock, database, server, session, ...device }: Ou
   function reconnect(): Promise<void> {
     routine.interrupt();
     for (const lane of [distress, otherAlerts, routine]) lane.restart();
-    session.abandonRefresh();
+    session.overtakeRefresh();
     return sendWhatWaits();
   }
 

@@ -105,11 +105,12 @@ export function deleteFailed(sql: Sql, accountId: string, kind: string, key: str
   );
 }
 
-/** The account's oldest waiting item, with those of its kind that follow it directly. */
+/** The account's oldest waiting item, with those of its kind that follow it, up to that share of a batch. */
 export async function oldestParcel(
   database: Database,
   accountId: string,
   kinds: Map<string, ItemKind<unknown>>,
+  share: number,
 ): Promise<Parcel | undefined> {
   const oldest = (count: number): Promise<Row[]> =>
     database.all<Row>(
@@ -122,9 +123,10 @@ export async function oldestParcel(
   const [first] = await oldest(1);
   const kind = kinds.get(first?.kind);
   if (!kind) return undefined;
-  const following = kind.batch ? (await oldest(kind.batch)).filter(({ place }) => place > first.place) : [];
+  const batch = Math.ceil((kind.batch ?? 1) * share);
+  const following = batch > 1 ? (await oldest(batch)).filter(({ place }) => place > first.place) : [];
   const end = following.findIndex((row) => row.kind !== kind.name);
-  const rows = [first, ...(end < 0 ? following : following.slice(0, end))].slice(0, kind.batch);
+  const rows = [first, ...(end < 0 ? following : following.slice(0, end))].slice(0, batch);
 
   // An item that no longer fits its schema goes alone, to be marked failed.
   const payloads = rows.map((row) => parseJson(row.payload, kind.schema));

@@ -26,11 +26,16 @@ export function withAuthService<T>(
 ): Promise<T> {
   return withinLimits(connection.clock, limits, async (signal) => {
     let status = 0;
-    // The SDK would repeat a refresh for 30 s after a network failure or a 5xx, but not after a 408.
+    // The SDK would repeat a refresh for 30 s after a network failure, a 5xx or a login page, but not after a 408.
     const once: typeof fetch = async (url, request) => {
       const response = await connection.fetch(url, { ...request, signal }).catch(() => null);
       status = response?.status ?? 0;
-      return response && status < 500 ? response : new Response('{}', { status: 408 });
+      if (response?.status === 204) return response;
+      const body: unknown = status < 500 && (await response?.json().catch(() => null));
+      return new Response(JSON.stringify(body || {}), {
+        status: body ? status : 408,
+        headers: response?.headers,
+      });
     };
     clientsMade += 1;
     const { auth } = createClient(connection.url, connection.key, {

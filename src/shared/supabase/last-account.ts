@@ -8,8 +8,8 @@ const THE_PHONE = '';
 const KEY = 'last-account';
 
 /**
- * Restores the session, and keeps a note in SQLite of who is signed in. While the keychain cannot be
- * read, that note still gives the user their SOS button and their queue.
+ * Restores the session, and keeps a note in SQLite of who is signed in. If the keychain cannot be read, or
+ * is empty with no sign-out (Android drops what it cannot decrypt), the SOS button and the queue stay.
  */
 export async function restoreAccount(session: Session, saved: SavedValues): Promise<void> {
   function note({ account }: SessionState): void {
@@ -17,10 +17,11 @@ export async function restoreAccount(session: Session, saved: SavedValues): Prom
   }
 
   await session.restore();
-  if (session.state.getState().status === 'restoring') {
+  if (!session.state.getState().account) {
     session.presume(
       await saved.read(THE_PHONE, KEY, accountSchema).catch(warn('Could not read the account')),
     );
-  } else note(session.state.getState());
+  }
+  if (session.state.getState().account) note(session.state.getState());
   session.state.subscribe(note);
 }

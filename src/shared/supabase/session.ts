@@ -17,12 +17,12 @@ export interface Session {
   state: StoreApi<SessionState>;
   /** Reads the keychain, and keeps trying if it cannot. Never rejects and never uses the network. */
   restore(): Promise<void>;
-  /** Says who was last signed in, for as long as the keychain cannot. */
+  /** Says who was last signed in, for a keychain that cannot be read or has lost the sign-in. */
   presume(account: Account | null): void;
   /** A live token, of `accountId` if one is given. `rejected` is one that the server just turned down. */
   accessToken(wanted?: { accountId?: string; rejected?: string }): Promise<string>;
-  /** Drops a refresh that may be hanging on a link that is gone. */
-  abandonRefresh(): void;
+  /** Lets a new refresh start beside one that may hang. That one runs on, since the link may only be slow. */
+  overtakeRefresh(): void;
   /** Replaces the sign-in, and returns the one before. */
   replace(next: SignIn | null): Promise<SignIn | null>;
 }
@@ -41,6 +41,10 @@ const FINAL_REJECTIONS = [
   'validation_failed',
 ];
 
+function lapsed(account: Account): SignIn {
+  return { account, refreshToken: null, access: null };
+}
+
 export function createSession(connection: Connection, keychain: Keychain): Session {
   const { clock } = connection;
   const state = createStore<SessionState>(() => ({ status: 'restoring', account: null }));
@@ -50,10 +54,15 @@ export function createSession(connection: Connection, keychain: Keychain): Sessi
   let reading: Promise<void> | undefined;
   let writing = Promise.resolve();
   let callOffRetry: (() => void) | undefined;
-  let refresh: { controller: AbortController; done: Promise<void> } | undefined;
+  let refresh: Promise<void> | undefined;
+  /** Ends the refreshes of the sign-in that is held. */
+  let refreshes = new AbortController();
 
   function hold(next: SignIn | null): void {
     signIn = next;
+    refresh = undefined;
+    refreshes.abort();
+    refreshes = new AbortController();
     const shown: SessionState = next
       ? { status: next.refreshToken ? 'signed_in' : 'lapsed', account: next.account }
       : { status: 'signed_out', account: null };
@@ -107,9 +116,10 @@ export function createSession(connection: Connection, keychain: Keychain): Sessi
         toSignIn((await auth.refreshSession({ refresh_token: token })).data.session, clock.now()),
       { timeoutMs: LONGEST_TIMEOUT_MS, signal },
     ).catch((error: unknown): SignIn => {
+      if (signIn !== old) return old;
       if (!isRefusal(error)) throw error;
       if (!FINAL_REJECTIONS.includes(error.code)) throw new ServerError('unreachable', 'server_trouble');
-      return { account: old.account, refreshToken: null, access: null };
+      return lapsed(old.account);
     });
     if (signIn === old) await replace(next);
   }
@@ -122,22 +132,14 @@ export function createSession(connection: Connection, keychain: Keychain): Sessi
     return { held: signIn, refreshToken: signIn.refreshToken };
   }
 
-  function abandonRefresh(): void {
-    refresh?.controller.abort();
-    refresh = undefined;
-  }
-
   return {
     state,
     restore,
-    abandonRefresh,
-
-    replace(next) {
-      abandonRefresh();
-      return replace(next);
-    },
+    replace,
+    overtakeRefresh: () => void (refresh = undefined),
 
     presume(account) {
+      if (signIn === null && account) hold(lapsed(account));
       if (signIn !== undefined) return;
       state.setState(account ? { status: 'signed_in', account } : { status: 'signed_out', account }, true);
     },
@@ -150,13 +152,12 @@ export function createSession(connection: Connection, keychain: Keychain): Sessi
         return access.token;
       }
       if (!refresh) {
-        const controller = new AbortController();
-        const done = renew(held, refreshToken, controller.signal).finally(() => {
-          if (refresh?.controller === controller) refresh = undefined;
+        const own = renew(held, refreshToken, refreshes.signal).finally(() => {
+          if (refresh === own) refresh = undefined;
         });
-        refresh = { controller, done };
+        refresh = own;
       }
-      await refresh.done;
+      await refresh;
       const renewed = liveSignIn(held.account.id).held.access;
       if (!renewed) throw unreachable();
       return renewed.token;

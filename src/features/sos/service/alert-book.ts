@@ -32,7 +32,7 @@ const DISK_RETRY_MS = 5000;
 /** Whether a restart can leave it on the disk. */
 function isFinished(alert: OwnAlert): boolean {
   if (alert.countdown || isWaiting(alert)) return false;
-  return alert.dismissed || (alert.kind !== 'sos' && !alert.refusal);
+  return alert.dismissed || (alert.kind === 'test' && !alert.refusal);
 }
 
 export function createAlertBook({ clock, database, session }: SosSetup): AlertBook {

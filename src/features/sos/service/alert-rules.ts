@@ -2,7 +2,7 @@ import { isOpen } from '@domain/alert';
 import type { AlertReply, AlertRequest, SentFix } from '@domain/alert-request';
 
 import { betterFix, type DeviceFix } from '@/shared/device/fix';
-import { isLive, isWaiting, type OwnAlert } from '@/store/own-alert';
+import { isLive, isWaiting, type OwnAlert, phaseOf } from '@/store/own-alert';
 import { COUNTDOWN_MS, type SosState } from '@/store/useSosStore';
 
 const MINUTE_MS = 60_000;
@@ -11,6 +11,14 @@ const LATE_RETURN_MS = 10 * MINUTE_MS;
 
 export function isLiveSos(alert: OwnAlert): boolean {
   return alert.kind === 'sos' && isLive(alert);
+}
+
+export function isCountingSos(alert: OwnAlert): boolean {
+  return alert.kind === 'sos' && alert.countdown !== null;
+}
+
+export function isUnsentTest(alert: OwnAlert): boolean {
+  return alert.kind === 'test' && phaseOf(alert) === 'queued';
 }
 
 /**

@@ -3,7 +3,7 @@ import { alertReplySchema, encodeAlertRequest } from '@domain/alert-request';
 import { waitAtMost } from '@/shared/device/clock';
 import type { Parcel } from '@/shared/outbox/lane';
 import type { Limits } from '@/shared/supabase/connection';
-import { isRefusal, type ServerError } from '@/shared/supabase/server-error';
+import { isRefusal, ServerError } from '@/shared/supabase/server-error';
 import { isWaiting, type OwnAlert } from '@/store/own-alert';
 
 import type { AlertBook } from './alert-book';
@@ -31,8 +31,11 @@ export function startCourier(setup: SosSetup, book: AlertBook, instruments: Inst
     let sent = queued;
     let sentAt = clock.now();
     function compose(): string {
+      const alert = book.get(id);
+      if (!alert) throw new ServerError('refused', 'withdrawn');
       sentAt = clock.now();
-      amend(id, (alert) => (sent = revised(alert, sentAt)));
+      sent = revised(alert, sentAt);
+      book.save(sent);
       return encodeAlertRequest(toRequest(sent, sentAt));
     }
 

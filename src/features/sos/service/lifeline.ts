@@ -1,8 +1,8 @@
 import { warn } from '@/shared/warn';
-import { isWaiting, phaseOf } from '@/store/own-alert';
+import { isWaiting, type OwnAlert, phaseOf } from '@/store/own-alert';
 
 import type { AlertBook } from './alert-book';
-import { isLiveSos } from './alert-rules';
+import { isCountingSos, isLiveSos } from './alert-rules';
 import type { Instruments } from './instruments';
 import type { SosSetup } from './setup';
 
@@ -20,6 +20,8 @@ export interface Lifeline {
 const WAKE_EVERY_MS = 5000;
 const REMIND_AFTER_MS = 30_000;
 const RECEIVER_SILENT_MS = 60_000;
+/** A test left waiting out of coverage must not run the battery down. */
+const TEST_WAKES_FOR_MS = 10 * 60_000;
 
 export function createLifeline(
   setup: SosSetup,
@@ -34,10 +36,13 @@ export function createLifeline(
   let remindingOf: number | null | undefined;
   let reminding: Promise<unknown> = Promise.resolve();
 
+  const isWorthWaking = (alert: OwnAlert): boolean =>
+    alert.kind !== 'test' || clock.now() - alert.raisedAt < TEST_WAKES_FOR_MS;
+
   // An SOS counts whoever is signed in, since a locked keychain may leave that unknown.
   const isNeeded = (): boolean =>
-    book.all().some((alert) => (alert.kind === 'sos' && alert.countdown) || isLiveSos(alert)) ||
-    book.own().some((alert) => alert.countdown || isWaiting(alert));
+    book.all().some((alert) => isCountingSos(alert) || isLiveSos(alert)) ||
+    book.own().some((alert) => alert.countdown || (isWaiting(alert) && isWorthWaking(alert)));
 
   function renew(): void {
     wanted = isNeeded();

@@ -4,10 +4,10 @@ import { type LatLon, wrapLongitude } from '@domain/geo';
 
 import type { DeviceFix } from '@/shared/device/fix';
 import { warn } from '@/shared/warn';
-import { isWaiting, type OwnAlert, ownAlertSchema } from '@/store/own-alert';
+import { type OwnAlert, ownAlertSchema } from '@/store/own-alert';
 
 import { createAlertBook } from './alert-book';
-import { counting, isLiveSos, raised, revised, withProgress } from './alert-rules';
+import { counting, isLiveSos, isUnsentTest, raised, revised, withProgress } from './alert-rules';
 import { createInstruments } from './instruments';
 import type { SosSetup } from './setup';
 import { keepWatch } from './watchkeeper';
@@ -22,7 +22,7 @@ export interface DangerReport {
 export interface SosService {
   /** Defines the background task and takes up what an earlier run left. Idempotent. */
   start(): Promise<void>;
-  /** Starts the countdown, unless a real SOS is already counting or live. A test's countdown gives way. */
+  /** Starts the countdown, unless a real SOS is already counting or live. A test not yet sent gives way. */
   press(): void;
   /** False while a real SOS is counting or live. */
   pressTest(): boolean;
@@ -75,13 +75,14 @@ export function createSosService(setup: SosSetup): SosService {
   function dismiss(id: string): void {
     const alert = book.get(id);
     if (!alert || alert.countdown || alert.dismissed || isLiveSos(alert)) return;
-    if (alert.kind === 'test' && isWaiting(alert) && !alert.progress) book.discard(id);
+    if (isUnsentTest(alert)) book.discard(id);
     else book.save({ ...alert, dismissed: true });
   }
 
   function clearTheWay(kind: AlertKind): void {
     cancelCountdown();
-    for (const earlier of book.own()) if (earlier.kind === kind) dismiss(earlier.id);
+    // A TEST that arrived beside a real SOS would tell the family that all is well.
+    for (const earlier of book.own()) if (earlier.kind === kind || isUnsentTest(earlier)) dismiss(earlier.id);
   }
 
   function countDown(kind: AlertKind): void {

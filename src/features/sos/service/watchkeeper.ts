@@ -2,7 +2,7 @@ import { ServerError } from '@/shared/supabase/server-error';
 import { isWaiting } from '@/store/own-alert';
 
 import type { AlertBook } from './alert-book';
-import { advanced, dueAt, isLiveSos, raised, toView } from './alert-rules';
+import { advanced, dueAt, isCountingSos, isLiveSos, raised, toView } from './alert-rules';
 import { startCourier } from './courier';
 import type { Instruments } from './instruments';
 import { createLifeline } from './lifeline';
@@ -34,7 +34,7 @@ export async function keepWatch(setup: SosSetup, book: AlertBook, instruments: I
 
   function advance(): void {
     // A press can come before storage has shown that an SOS is already under way.
-    const first = book.own().find((alert) => isLiveSos(alert) || (alert.kind === 'sos' && alert.countdown));
+    const first = book.own().find(isLiveSos) ?? book.own().find(isCountingSos);
     for (const { id } of book.own()) {
       const alert = book.get(id);
       const next = alert && advanced(alert, clock.now(), setup.isInForeground());
@@ -77,6 +77,8 @@ export async function keepWatch(setup: SosSetup, book: AlertBook, instruments: I
   }
 
   setup.location.defineTask(async (fixes) => {
+    // First, so that a disk that hangs cannot stop what is in memory.
+    clock.catchUp();
     await outbox.start();
     await setup.backgroundLocation.deliver(fixes);
     await outbox.step();

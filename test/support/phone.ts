@@ -1,4 +1,4 @@
-import { onTestFinished, vi } from 'vitest';
+import { expect, onTestFinished, vi } from 'vitest';
 
 import { ALERT_REQUESTS } from '../../dev/link/faults';
 import { startPhone } from '../../dev/phone';
@@ -36,6 +36,14 @@ export async function sendSos(phone) {
 
 export const recordsOf = (account) =>
   sql('select * from alerts where user_id = $1 order by received_at', [account.id]);
+
+/** The phone shows that state, and so does the server's one record. */
+export async function expectOneSos({ mariner, phone }, state = 'sent') {
+  expect(phone.phase()).toBe(state);
+  const records = await recordsOf(mariner);
+  expect(records).toMatchObject([{ id: phone.state().emergency.id, kind: 'sos', state }]);
+  return records[0];
+}
 
 export const requestsOf = (phone, only = ALERT_REQUESTS) =>
   phone.link.exchanges.filter(({ line }) => only.test(line));

@@ -42,6 +42,10 @@ export default defineConfig({
           testTimeout: 300_000,
         },
       },
+      {
+        extends: true,
+        test: { name: 'release', include: ['test/release/**/*.test.ts'], hookTimeout: 900_000 },
+      },
     ],
   },
 });

@@ -1,4 +1,4 @@
 import { runCommand } from '../../tools/command-line';
 import { testBuild } from './test-build';
 
-runCommand(async () => void (await testBuild('web')));
+runCommand(async () => void (await testBuild()));

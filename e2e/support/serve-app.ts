@@ -13,9 +13,9 @@ import { ports } from '../../dev/stack/ports';
 
 /** Serves the release export as an operator would: plain files, copied out of the checkout. */
 async function serveExport() {
-  const built = await testBuild('web');
+  const built = await testBuild();
   const site = mkdtempSync(join(tmpdir(), 'vigiamar-site-'));
-  cpSync(built, site, { recursive: true, filter: (file) => !file.endsWith('.map') });
+  cpSync(built, site, { recursive: true });
   const server = await listen(createServer(sirv(site, { single: true, etag: true })), ports().app);
   return () => server.close().then(() => rmSync(site, { recursive: true }));
 }

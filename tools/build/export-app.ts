@@ -4,7 +4,7 @@ import { spawnExpo } from '../expo-cli';
 import type { PublicSettings } from '../public-settings';
 
 export const PLATFORMS = ['ios', 'android', 'web'] as const;
-export type Platform = (typeof PLATFORMS)[number];
+type Platform = (typeof PLATFORMS)[number];
 
 export interface ExportOptions {
   platforms: readonly Platform[];

@@ -3,11 +3,10 @@ import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useInboxWatch } from '@/features/inbox';
 import { MapScreen } from '@/features/map';
-import { useSosWatch } from '@/features/sos';
 import type { TabRoutes } from '@/shared/navigation/routes';
 
+import { AlertWatch } from './AlertWatch';
 import { screenLayout } from './screen-layout';
 import { TabBar } from './TabBar';
 
@@ -15,22 +14,23 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
-  useSosWatch();
-  useInboxWatch();
   return (
-    <Tabs.Navigator
-      screenOptions={{ headerShown: false }}
-      screenLayout={screenLayout}
-      tabBar={(props) => <TabBar {...props} />}
-    >
-      <Tabs.Screen
-        name="Map"
-        component={MapScreen}
-        options={{
-          title: t('common.tabs.map'),
-          tabBarIcon: ({ color, size }) => <MapIcon color={color} size={size} />,
-        }}
-      />
-    </Tabs.Navigator>
+    <>
+      <AlertWatch />
+      <Tabs.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={screenLayout}
+        tabBar={(props) => <TabBar {...props} />}
+      >
+        <Tabs.Screen
+          name="Map"
+          component={MapScreen}
+          options={{
+            title: t('common.tabs.map'),
+            tabBarIcon: ({ color, size }) => <MapIcon color={color} size={size} />,
+          }}
+        />
+      </Tabs.Navigator>
+    </>
   );
 }

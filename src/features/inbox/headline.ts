@@ -6,6 +6,7 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Siren from 'lucide-react-native/icons/siren';
 
 import type { Headline } from '@/shared/components/StatusPage';
+import type { SavedQuery } from '@/shared/hooks/useSavedQuery';
 import { closingWords, type Wording } from '@/shared/i18n/progress-words';
 
 /** Someone else's alert stays red until it ends: an acknowledgement does not make them safe. */
@@ -56,4 +57,12 @@ export function receivedHeadline(wording: Wording, alert: ReceivedAlert): Headli
     title,
     message: t(alert.unanswered ? 'progress.unanswered' : 'inbox.waiting'),
   };
+}
+
+/** Says that what shows may be out of date, once reading it again has failed. */
+export function staleWords(
+  { t, format }: Wording,
+  { error, answeredAt }: SavedQuery<unknown>,
+): string | null {
+  return error && answeredAt ? t('progress.stale', { time: format.when(answeredAt) }) : null;
 }

@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { useSessionStore } from '@/store/useSessionStore';
 
 /** Names one telling of an alert to this account. Its end, or its reopening, is another. */
-export function tellingOf({ id, told_at }: ReceivedAlert): string {
+function tellingOf({ id, told_at }: ReceivedAlert): string {
   return `${useSessionStore.getState().account?.id} ${id} ${told_at}`;
 }
 

@@ -1,4 +1,5 @@
 import type { AlertStatus, ToldContact } from '@domain/alert-status';
+import type { Delivery } from '@domain/delivery';
 
 import type { LocationAccess } from '@/shared/device/location-types';
 import type { Wording } from '@/shared/i18n/progress-words';
@@ -6,7 +7,7 @@ import type { OwnAlert } from '@/store/own-alert';
 
 import { CURRENT_FIX_MS } from './mayday-script';
 
-/** How long a fix or a notification may take before the test counts it as missing. */
+/** How long a notification may take before the test counts it as missing. */
 const PATIENCE_MS = 30_000;
 const ROUGH_FIX_M = 200;
 const LOW_BATTERY_PCT = 30;
@@ -64,13 +65,12 @@ export function ownPushCheck({ t }: Wording, status: AlertStatus | undefined, ar
     : { title, verdict: 'waiting', detail: t('testSos.phone.waiting') };
 }
 
-const CONTACT_VERDICTS = {
-  queued: 'waiting',
-  sent: 'passed',
-  opened: 'passed',
-  failed: 'problem',
-  not_configured: 'problem',
-} as const;
+/** An email alone wakes nobody, so each channel that a contact has must work. */
+function contactVerdict({ state, push, mail }: Delivery): Verdict {
+  const channels = [push?.state, mail?.state];
+  if (state === 'not_configured' || channels.includes('failed')) return 'problem';
+  return channels.includes('queued') ? 'waiting' : 'passed';
+}
 
 export function contactChecks({ t }: Wording, { contacts }: AlertStatus): Check[] {
   if (contacts.length === 0) {
@@ -78,7 +78,7 @@ export function contactChecks({ t }: Wording, { contacts }: AlertStatus): Check[
   }
   return contacts.map((contact) => ({
     title: contact.email,
-    verdict: CONTACT_VERDICTS[contact.delivery.state],
+    verdict: contactVerdict(contact.delivery),
     contact,
   }));
 }

@@ -25,10 +25,12 @@ interface Props {
   /** Ends the second line. */
   note?: string | false | null;
   trailing?: ReactNode;
+  /** Marks it as a problem even if one channel got through. */
+  flagged?: boolean;
 }
 
 /** What became of one notice to one person, channel by channel. Only "opened" is green. */
-export function DeliveryRow({ title, delivery, note, trailing }: Props): ReactElement {
+export function DeliveryRow({ title, delivery, note, trailing, flagged }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
 
@@ -47,5 +49,7 @@ export function DeliveryRow({ title, delivery, note, trailing }: Props): ReactEl
     delivery.opened_at && t('delivery.opened', { time: format.when(delivery.opened_at) }),
     note,
   );
-  return <Row title={title} detail={detail} trailing={trailing} {...MARKS[delivery.state]} />;
+  return (
+    <Row title={title} detail={detail} trailing={trailing} {...MARKS[flagged ? 'failed' : delivery.state]} />
+  );
 }

@@ -7,8 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { PAGE_WIDTH, palette, space, type Tone, tones } from '@/shared/theme';
+import { PAGE_WIDTH, palette, space, type Tone, tones, touch } from '@/shared/theme';
 
+import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { SosClearance } from './SosClearance';
 import { Text } from './Text';
@@ -54,7 +55,7 @@ export function StatusPage({ headline, action, prompt, onLeave, children }: Prop
           <View style={[styles.column, styles.band]}>
             <View style={styles.tools}>
               <Icon size={30} color={ink} style={styles.mark} />
-              {action && <IconButton {...action} color={ink} />}
+              {action && <Button variant="link" {...action} color={ink} style={styles.action} />}
               <IconButton icon={ChevronDown} label={t('common.back')} color={ink} onPress={onLeave} />
             </View>
             <Text variant="title" aria-live="assertive" color={ink} maxFontSizeMultiplier={1.4}>
@@ -78,7 +79,8 @@ const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: PAGE_WIDTH, alignSelf: 'center' },
   band: { gap: space.xs, paddingHorizontal: 20, paddingTop: space.xs, paddingBottom: space.lg },
   tools: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md, marginBottom: -space.sm },
-  mark: { marginRight: 'auto' },
+  mark: { flexShrink: 0, marginRight: 'auto' },
+  action: { flexShrink: 1, minHeight: touch.regular, paddingHorizontal: space.sm },
   prompt: { marginTop: space.sm },
   body: { gap: space.md, padding: space.lg, paddingBottom: space.xs },
 });

@@ -14,11 +14,11 @@ import { i18n } from '@/shared/i18n';
 import type { DeviceNotifications, NotificationAccess } from './notification-types';
 
 Notifications.setNotificationHandler({
-  // With the app in front, the alert's own screen sounds the siren.
+  // Android shows no banner for a silent one, and on a poor link the push may be all that arrives.
   handleNotification: async () => ({
     shouldShowBanner: true,
     shouldShowList: true,
-    shouldPlaySound: false,
+    shouldPlaySound: true,
     shouldSetBadge: false,
   }),
 });

@@ -12,7 +12,8 @@ interface Options<Answer> {
   name: string;
   schema: z.ZodType<Answer>;
   ask: (call: { accountId: string; signal: AbortSignal }) => Promise<Answer>;
-  refetchInterval?: number | false;
+  refetchInterval?: number | false | (() => number);
+  refetchIntervalInBackground?: boolean;
   staleTime?: number;
 }
 

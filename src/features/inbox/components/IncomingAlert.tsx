@@ -11,7 +11,6 @@ import { Button } from '@/shared/components/Button';
 import { Notice } from '@/shared/components/Notice';
 import { StatusPage } from '@/shared/components/StatusPage';
 import { dial } from '@/shared/device/dialer';
-import { useNow } from '@/shared/hooks/useNow';
 import { useSiren } from '@/shared/hooks/useSiren';
 import { useWording } from '@/shared/i18n/useWording';
 
@@ -24,15 +23,14 @@ interface Props {
   alert: ReceivedAlert;
   /** It came up by itself, perhaps on a phone that nobody is holding, so only a touch marks it opened. */
   unasked: boolean;
-  /** When it was last read, if reading it again has failed. */
-  staleSince: number | null;
+  /** Why it may be out of date. */
+  stale: string | null;
 }
 
-export function IncomingAlert({ alert, unasked, staleSince }: Props): ReactElement {
+export function IncomingAlert({ alert, unasked, stale }: Props): ReactElement {
   const wording = useWording();
-  const { t, format } = wording;
+  const { t } = wording;
   const navigation = useNavigation();
-  const now = useNow();
   const advice = useCallAdvice(alert.fix);
   const openAlert = useOpenAlert();
   const open = isOpen(alert.state);
@@ -59,7 +57,7 @@ export function IncomingAlert({ alert, unasked, staleSince }: Props): ReactEleme
         }
         onLeave={navigation.goBack}
       >
-        {staleSince !== null && <Notice message={t('inbox.stale', { age: format.age(now - staleSince) })} />}
+        {stale ? <Notice message={stale} /> : null}
         {(open || alert.audience === 'contact') && (
           <>
             {open && !test && <CallButton advice={advice} />}

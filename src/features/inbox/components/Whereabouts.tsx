@@ -11,25 +11,21 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 
 import { Chart } from '@/shared/chart';
-import { PositionCard } from '@/shared/components/PositionCard';
 import { Row } from '@/shared/components/Row';
 import { RowGroup } from '@/shared/components/RowGroup';
 import { useNow } from '@/shared/hooks/useNow';
-import { raisedAndReceived } from '@/shared/i18n/progress-words';
 import { useWording } from '@/shared/i18n/useWording';
 import { radius } from '@/shared/theme';
 import { useOwnFix } from '@/store/usePositionStore';
 
-import { useServerNow } from '../hooks/useInbox';
+import { LastPosition } from './LastPosition';
 
 const MARKERS = { sos: 'incident', test: 'test', report: 'report' } as const;
 
 export function Whereabouts({ alert }: { alert: ReceivedAlert }): ReactElement {
-  const wording = useWording();
-  const { t, format } = wording;
+  const { t, format } = useWording();
   const own = useOwnFix(useIsFocused());
   const now = useNow();
-  const serverNow = useServerNow();
   const { id, kind, fix, vessel_name: vessel, aboard, note } = alert;
   // Family far inland would shrink the coast to a dot.
   const near = own && fix && distanceNm(own, fix) <= 2 * NEARBY_RANGE_NM;
@@ -50,14 +46,7 @@ export function Whereabouts({ alert }: { alert: ReceivedAlert }): ReactElement {
           </View>
         </ErrorBoundary>
       )}
-      <PositionCard
-        label={t('inbox.position')}
-        fix={fix && { ...fix, accuracyM: fix.accuracy_m, ageMs: serverNow - Date.parse(fix.at) }}
-        footnote={format.line(
-          raisedAndReceived(wording, alert.raised_at, alert.received_at),
-          kind !== 'report' && format.battery(alert.battery_pct),
-        )}
-      />
+      <LastPosition alert={alert} />
       <RowGroup>
         {fix && own && (
           <Row

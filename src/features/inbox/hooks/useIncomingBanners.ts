@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { AlertBanner } from '@/shared/components/AlertBanners';
 import { useWording } from '@/shared/i18n/useWording';
 
-import { receivedHeadline } from '../headline';
+import { receivedHeadline, staleWords } from '../headline';
 import { useIsUnseen } from '../tellings';
 import { useInbox } from './useInbox';
 
@@ -13,10 +13,13 @@ export function useIncomingBanners(): AlertBanner[] {
   const navigation = useNavigation();
   const wording = useWording();
   const isUnseen = useIsUnseen();
-  return (useInbox().data?.alerts ?? [])
+  const inbox = useInbox();
+  const stale = staleWords(wording, inbox);
+  return (inbox.data?.alerts ?? [])
     .filter((alert) => isUnseen(alert) || (alert.kind !== 'test' && isOpen(alert.state)))
     .map((alert) => ({
       ...receivedHeadline(wording, alert),
+      ...(stale && { message: stale }),
       id: alert.id,
       onPress: () => navigation.navigate('IncomingAlert', { id: alert.id }),
     }));

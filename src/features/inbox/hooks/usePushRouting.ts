@@ -1,6 +1,6 @@
 import type { PushData } from '@domain/push';
 import { useLinkTo, useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import { notifications } from '@/shared/device/notifications';
@@ -13,6 +13,13 @@ import { hasOwnTrouble } from '../own-trouble';
 import { markNoticeOpened } from '../service/inbox';
 import { INBOX } from './useInbox';
 
+const TAPPED = 'tapped-push';
+
+/** The push that opened an alert. Over a poor link it may be all that is known of it. */
+export function useTappedPush(alertId: string): PushData | undefined {
+  return useQuery<PushData>({ queryKey: [TAPPED, alertId], queryFn: skipToken }).data;
+}
+
 /** A push that arrives refreshes the inbox. One that is tapped opens its path, as a link would. */
 export function usePushRouting(): void {
   const navigation = useNavigation();
@@ -20,12 +27,13 @@ export function usePushRouting(): void {
   const queryClient = useQueryClient();
   const loaded = useSosStore((state) => state.loaded);
 
-  const follow = useEffectEvent(async ({ user_id, audience, alert, path, notice_id }: PushData) => {
+  const follow = useEffectEvent(async (push: PushData) => {
+    const { user_id, audience, alert, path, notice_id } = push;
+    const own = useSosStore.getState();
     if (user_id !== useSessionStore.getState().account?.id) return;
-    if (hasOwnTrouble(useSosStore.getState())) {
-      return navigation.dispatch(showOwnAlert({ kind: useSosStore.getState().countdown?.kind ?? 'sos' }));
-    }
-    if (audience === 'mariner' && alert) navigation.dispatch(showOwnAlert(alert));
+    if (hasOwnTrouble(own)) return navigation.dispatch(showOwnAlert({ kind: own.countdown?.kind ?? 'sos' }));
+    if (alert) queryClient.setQueryData([TAPPED, alert.id], push);
+    if (alert && audience === 'mariner') navigation.dispatch(showOwnAlert(alert));
     else linkTo(path);
     await markNoticeOpened(notice_id);
   });

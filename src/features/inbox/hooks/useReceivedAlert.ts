@@ -1,31 +1,36 @@
-import type { Inbox, ReceivedAlert } from '@domain/inbox';
-import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import type { ReceivedAlert } from '@domain/inbox';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
+import type { SavedQuery } from '@/shared/hooks/useSavedQuery';
 import { POLL_MS } from '@/shared/query';
 import { ServerError } from '@/shared/supabase/server-error';
 
 import { fetchAlert } from '../service/inbox';
 import { markSeen } from '../tellings';
-import { INBOX } from './useInbox';
+import { INBOX, useInbox } from './useInbox';
 
-export function useReceivedAlert(id: string): UseQueryResult<ReceivedAlert> {
-  const queryClient = useQueryClient();
-  return useQuery({
+/** From the inbox, which shows with no signal. One that it does not hold, as from an old email, is asked for. */
+export function useReceivedAlert(id: string): SavedQuery<ReceivedAlert> {
+  const inbox = useInbox();
+  const held = inbox.data?.alerts.find((alert) => alert.id === id);
+  const { data, error, dataUpdatedAt, refetch } = useQuery({
     queryKey: [INBOX, id],
     queryFn: ({ signal }) => fetchAlert(id, false, signal),
+    enabled: !held,
     refetchInterval: POLL_MS,
-    // What the inbox holds shows at once, also with no signal, and is newer than what an earlier visit left.
     gcTime: 0,
-    initialData: () => queryClient.getQueryData<Inbox>([INBOX])?.alerts.find((alert) => alert.id === id),
-    initialDataUpdatedAt: () => queryClient.getQueryState([INBOX])?.dataUpdatedAt,
   });
+  if (held) return { ...inbox, data: held };
+  return { ...inbox, data, error, answeredAt: dataUpdatedAt, refetch: () => void refetch() };
 }
 
 /** Records that a person has seen an alert: here at once, and on the server as soon as it answers. */
 export function useOpenAlert(): (alert: ReceivedAlert) => void {
+  const { refetch } = useInbox();
   const { mutate } = useMutation({
     mutationFn: (id: string) => fetchAlert(id, true),
     retry: (_tries, error) => error instanceof ServerError && error.kind === 'unreachable',
+    onSuccess: () => refetch(),
   });
   return (alert) => {
     if (markSeen(alert)) mutate(alert.id);

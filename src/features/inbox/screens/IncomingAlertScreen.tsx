@@ -1,21 +1,25 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { BlankState } from '@/shared/components/BlankState';
 import { LoadingCards } from '@/shared/components/LoadingCards';
 import { Page } from '@/shared/components/Page';
 import { Problem } from '@/shared/components/Problem';
+import { useWording } from '@/shared/i18n/useWording';
 import type { ScreenProps } from '@/shared/navigation/routes';
 import { isRefusal } from '@/shared/supabase/server-error';
 
 import { IncomingAlert } from '../components/IncomingAlert';
+import { PushedFacts } from '../components/PushedFacts';
+import { staleWords } from '../headline';
 import { useReceivedAlert } from '../hooks/useReceivedAlert';
 
 export function IncomingAlertScreen({ route }: ScreenProps<'IncomingAlert'>): ReactElement {
-  const { t } = useTranslation();
+  const wording = useWording();
+  const { t } = wording;
   const { id, unasked } = route.params;
-  const { data: alert, error, dataUpdatedAt, refetch } = useReceivedAlert(id);
+  const received = useReceivedAlert(id);
+  const { data: alert, error, refetch } = received;
 
   if (isRefusal(error)) {
     return (
@@ -27,16 +31,12 @@ export function IncomingAlertScreen({ route }: ScreenProps<'IncomingAlert'>): Re
   if (!alert) {
     return (
       <Page title={t('inbox.name')}>
-        {error ? <Problem error={error} onRetry={() => void refetch()} /> : <LoadingCards />}
+        <PushedFacts alertId={id} />
+        {error ? <Problem error={error} onRetry={refetch} /> : <LoadingCards />}
       </Page>
     );
   }
   return (
-    <IncomingAlert
-      key={id}
-      alert={alert}
-      unasked={Boolean(unasked)}
-      staleSince={error ? dataUpdatedAt : null}
-    />
+    <IncomingAlert key={id} alert={alert} unasked={Boolean(unasked)} stale={staleWords(wording, received)} />
   );
 }

@@ -2,10 +2,11 @@ import { type Inbox, inboxSchema, type ReceivedAlert, receivedAlertSchema } from
 import { z } from 'zod';
 
 import { server } from '@/shared/supabase/client';
+import type { CallOptions } from '@/shared/supabase/server';
 import { warn } from '@/shared/warn';
 
-export function fetchInbox(signal: AbortSignal): Promise<Inbox> {
-  return server.rpc('inbox', {}, inboxSchema, { signal });
+export function fetchInbox(call: CallOptions): Promise<Inbox> {
+  return server.rpc('inbox', {}, inboxSchema, call);
 }
 
 /** With `seen`, the sender is shown that it was opened, and its pushes stop repeating. */

@@ -1,6 +1,6 @@
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LapsedNotice } from '@/features/auth';
@@ -10,11 +10,11 @@ import { HoldButton } from '@/shared/components/HoldButton';
 import { Notice } from '@/shared/components/Notice';
 import { PositionCard } from '@/shared/components/PositionCard';
 import { StatusPage } from '@/shared/components/StatusPage';
-import { raisedAndReceived } from '@/shared/i18n/progress-words';
+import { haptics } from '@/shared/device/haptics';
+import { raisedAndReceived, sentences } from '@/shared/i18n/progress-words';
 import { useWording } from '@/shared/i18n/useWording';
 import { space } from '@/shared/theme';
 import { isLive, type OwnAlert, phaseOf } from '@/store/own-alert';
-import { useLocationAccess } from '@/store/usePositionStore';
 import { useSessionStore } from '@/store/useSessionStore';
 
 import { useAlertStatus } from '../hooks/useAlertStatus';
@@ -22,7 +22,7 @@ import { useBestFix } from '../hooks/useBestFix';
 import { useHeadline } from '../hooks/useHeadline';
 import { useNoGoingBack } from '../hooks/useNoGoingBack';
 import { sos } from '../service';
-import { allowLocation } from '../service/allow-location';
+import { FixWarning } from './FixWarning';
 import { WhoWasTold } from './WhoWasTold';
 import { WithoutData } from './WithoutData';
 
@@ -40,12 +40,15 @@ export function Emergency({ alert, muted, onMute, onLeave }: Props): ReactElemen
   const status = useAlertStatus(alert);
   const fix = useBestFix(alert.fix);
   const advice = useCallAdvice(fix);
-  const access = useLocationAccess();
   const signedIn = useSessionStore((state) => state.status === 'signed_in');
   useNoGoingBack();
 
   const phase = phaseOf(alert);
   const live = isLive(alert);
+  useEffect(() => {
+    if (phase === 'sent' || phase === 'acknowledged') haptics.done();
+  }, [phase]);
+
   const times = raisedAndReceived(
     wording,
     alert.progress?.raised_at ?? alert.raisedAt,
@@ -60,7 +63,14 @@ export function Emergency({ alert, muted, onMute, onLeave }: Props): ReactElemen
   return (
     <StatusPage headline={headline} action={live ? mute : undefined} onLeave={onLeave}>
       <LapsedNotice />
-      {live && signedIn && status.isError && <Notice message={t('sos.outOfTouch')} />}
+      {live && signedIn && status.isError && alert.progress && (
+        <Notice
+          message={sentences(
+            t('progress.stale', { time: format.when(alert.progress.server_time) }),
+            t('sos.outOfTouch'),
+          )}
+        />
+      )}
       {!live && (
         <Button
           large
@@ -74,18 +84,13 @@ export function Emergency({ alert, muted, onMute, onLeave }: Props): ReactElemen
         fix={fix}
         footnote={format.line(times, format.battery(alert.batteryPct))}
       />
+      {live && <FixWarning fix={fix} />}
       {/* Nobody can talk over the siren. */}
       <View style={styles.calls} onTouchEnd={() => onMute(true)}>
         <CallButton advice={advice} />
         <CentreCard advice={advice} />
         {live && <WithoutData fix={fix} number={advice.centre?.phone ?? advice.number} />}
       </View>
-      {live && (access?.level === 'unasked' || access?.level === 'denied') && (
-        <Notice
-          message={t('sos.noLocation.message')}
-          action={{ label: t('sos.noLocation.action'), onPress: () => allowLocation(access, 'while_in_use') }}
-        />
-      )}
       {status.data && <WhoWasTold status={status.data} />}
       {live && (
         <HoldButton

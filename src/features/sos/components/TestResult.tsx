@@ -48,7 +48,7 @@ export function TestResult({ test }: { test: OwnAlert }): ReactElement {
         {checks.map(({ title, verdict, detail, contact, remedy }) => {
           const button = remedy && <Button variant="link" {...remedy} style={styles.remedy} />;
           return contact ? (
-            <ToldContactRow key={title} contact={contact} trailing={button} />
+            <ToldContactRow key={title} contact={contact} flagged={verdict === 'problem'} trailing={button} />
           ) : (
             <Row key={title} title={title} detail={detail} trailing={button} {...MARKS[verdict]} />
           );

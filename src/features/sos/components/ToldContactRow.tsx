@@ -7,16 +7,17 @@ import { DeliveryRow } from '@/shared/components/DeliveryRow';
 interface Props {
   contact: ToldContact;
   trailing?: ReactNode;
+  flagged?: boolean;
 }
 
-export function ToldContactRow({ contact, trailing }: Props): ReactElement {
+export function ToldContactRow({ contact, ...rest }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <DeliveryRow
       title={contact.name ?? contact.email}
       delivery={contact.delivery}
       note={!contact.user_id && t('testSos.contacts.noAccount')}
-      trailing={trailing}
+      {...rest}
     />
   );
 }

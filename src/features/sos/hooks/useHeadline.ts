@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import PhoneCall from 'lucide-react-native/icons/phone-call';
 import Send from 'lucide-react-native/icons/send';
@@ -18,12 +19,12 @@ import { useWaitingWords } from './useWaitingWords';
 type Phase = Exclude<AlertPhase, 'countdown'>;
 
 const LOOKS: Record<Phase, Pick<Headline, 'tone' | 'icon'>> = {
-  queued: { tone: 'warning', icon: WifiOff },
+  queued: { tone: 'warning', icon: Clock },
   failed: { tone: 'warning', icon: TriangleAlert },
   sent: { tone: 'navy', icon: Send },
   acknowledged: { tone: 'success', icon: LifeBuoy },
   closed: { tone: 'neutral', icon: CircleAlert },
-  cancelling: { tone: 'warning', icon: WifiOff },
+  cancelling: { tone: 'warning', icon: Clock },
   cancelled: { tone: 'neutral', icon: CircleCheck },
 };
 
@@ -61,6 +62,8 @@ export function useHeadline(): (alert: OwnAlert) => Headline {
     const phase = stage === 'countdown' ? 'queued' : stage;
     const headline = { ...LOOKS[phase], title: title(alert, phase), message: message(alert, phase) };
     if (alert.kind === 'test') return { ...headline, tone: 'info' };
+    if (waiting.noSignal && (phase === 'queued' || phase === 'cancelling'))
+      return { ...headline, icon: WifiOff };
     const unanswered = phase === 'sent' && alert.progress?.unanswered;
     return unanswered ? { ...headline, tone: 'danger', icon: PhoneCall } : headline;
   };

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState } from '@react-navigation/native';
 import { useQueries } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
@@ -17,14 +17,19 @@ export function useSosWatch(): void {
   const navigation = useNavigation();
   const state = useSosStore();
   const { countdown, emergency } = state;
-  const foremost = countdown ?? (emergency && isLive(emergency) ? emergency : null);
-  const testId = foremost?.kind === 'test' && foremost.id;
-  const sosId = foremost?.kind === 'sos' && foremost.id;
-
   useEffect(() => void startSos(), []);
+
+  const liveId = emergency && isLive(emergency) && emergency.id;
   useEffect(() => {
-    if (sosId || testId) navigation.dispatch(showOwnAlert({ kind: sosId ? 'sos' : 'test' }));
-  }, [navigation, sosId, testId]);
+    if (liveId) navigation.dispatch(showOwnAlert({ kind: 'sos' }));
+  }, [liveId, navigation]);
+
+  // Nothing may hide a running countdown: not a link, nor a browser's back button.
+  const frontKey = useNavigationState(({ routes, index }) => routes[index].key);
+  const counting = countdown?.kind;
+  useEffect(() => {
+    if (counting) navigation.dispatch(showOwnAlert({ kind: counting }));
+  }, [counting, frontKey, navigation]);
 
   // A closed alert is still followed, because an operator can reopen it.
   const followed = ownAlerts(state).filter(

@@ -10,6 +10,7 @@ interface WaitingWords {
   saved: string;
   /** Why the SOS is, and when it is tried next. */
   sos: string;
+  noSignal: boolean;
 }
 
 export function useWaitingWords(): WaitingWords {
@@ -17,15 +18,17 @@ export function useWaitingWords(): WaitingWords {
   const now = useNow();
   const { trying, nextTryAt, problem } = useOutboxStore((state) => state.sos);
   const lapsed = useSessionStore((state) => state.status === 'lapsed');
-  if (lapsed) return { saved: t('sos.waiting.signIn'), sos: t('sos.waiting.signIn') };
+  if (lapsed) return { saved: t('sos.waiting.signIn'), sos: t('sos.waiting.signIn'), noSignal: false };
 
   const saved = t('sos.waiting.saved');
-  if (!problem) return { saved, sos: t('sos.waiting.sending') };
+  const noSignal = problem?.code === 'no_answer';
+  if (!problem) return { saved, noSignal, sos: t('sos.waiting.sending') };
   const seconds = trying || nextTryAt === null ? 0 : Math.floor((nextTryAt - now) / 1000);
   return {
     saved,
+    noSignal,
     sos: sentences(
-      t(problem.code === 'no_answer' ? 'sos.waiting.noSignal' : 'sos.waiting.serverTrouble'),
+      t(noSignal ? 'sos.waiting.noSignal' : 'sos.waiting.serverTrouble'),
       saved,
       seconds > 0 ? t('sos.waiting.nextTry', { seconds }) : t('sos.waiting.trying'),
     ),

@@ -2,12 +2,13 @@ import { LIMITS } from '@domain/limits';
 import { characterCount } from '@domain/wire';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Send from 'lucide-react-native/icons/send';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chart, type ChartHandle } from '@/shared/chart';
 import { Button } from '@/shared/components/Button';
 import { Chips } from '@/shared/components/Chips';
+import { DiscardGuard } from '@/shared/components/DiscardGuard';
 import { IconButton } from '@/shared/components/IconButton';
 import { Page } from '@/shared/components/Page';
 import { PositionField } from '@/shared/components/PositionField';
@@ -29,15 +30,23 @@ export function ReportDangerScreen({ navigation }: ScreenProps<'ReportDanger'>):
   const chart = useRef<ChartHandle>(null);
   const own = useBestFix(null);
   const { form, point, chosen, choose, targetType, note } = useReportForm(own);
-  const send = form.handleSubmit((report) => navigation.replace('Report', { id: sos.report(report) }));
+  const [reportId, setReportId] = useState<string>();
+  useEffect(() => {
+    if (reportId) navigation.replace('Report', { id: reportId });
+  }, [navigation, reportId]);
+
+  const send = form.handleSubmit((report) => setReportId(sos.report(report)));
   const count = t('report.count', { used: characterCount(note.trim()), limit: LIMITS.noteCharacters });
 
   return (
     <Page
       title={t('report.name')}
       action={<SosButton small />}
-      footer={<Button large icon={Send} label={t('report.send')} onPress={send} />}
+      footer={
+        <Button large icon={Send} label={t('report.send')} busy={reportId !== undefined} onPress={send} />
+      }
     >
+      <DiscardGuard unsaved={note.trim() !== '' && !reportId} />
       <Text variant="caption">{t('report.purpose')}</Text>
       <View style={styles.chart}>
         <Chart

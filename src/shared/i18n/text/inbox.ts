@@ -29,7 +29,13 @@ export const inbox = defineText({
     unnamedVessel: 'Vessel',
     note: 'What the sender saw',
     call: 'Call {{name}}',
-    stale: 'No link to the server. This was last updated {{age}} and may have changed.',
+    oldFix: 'This position is {{duration}} old. They may have moved since.',
+    pushed: {
+      sos: 'SOS',
+      report: 'Danger reported near you',
+      test: 'TEST',
+      message: 'This is what the notification said. It may have changed since.',
+    },
     missing: {
       title: 'This alert is not available',
       message: 'It was sent to another account, or you are no longer this person’s contact.',
@@ -72,7 +78,13 @@ export const inbox = defineText({
     unnamedVessel: 'Embarcación',
     note: 'Lo que vio quien avisa',
     call: 'Llamar a {{name}}',
-    stale: 'Sin conexión con el servidor. Se actualizó {{age}} y puede haber cambiado.',
+    oldFix: 'Esta posición es de hace {{duration}}. Puede haberse desplazado desde entonces.',
+    pushed: {
+      sos: 'SOS',
+      report: 'Aviso de peligro cerca de ti',
+      test: 'TEST',
+      message: 'Es lo que decía la notificación. Puede haber cambiado desde entonces.',
+    },
     missing: {
       title: 'Esta alerta no está disponible',
       message: 'Se envió a otra cuenta, o ya no eres contacto de esta persona.',
@@ -116,7 +128,13 @@ export const inbox = defineText({
     unnamedVessel: 'Embarcação',
     note: 'O que viu quem avisou',
     call: 'Ligar a {{name}}',
-    stale: 'Sem ligação ao servidor. Foi atualizado {{age}} e pode ter mudado.',
+    oldFix: 'Esta posição é de há {{duration}}. Pode ter-se deslocado entretanto.',
+    pushed: {
+      sos: 'SOS',
+      report: 'Aviso de perigo perto de si',
+      test: 'TESTE',
+      message: 'É o que dizia a notificação. Pode ter mudado entretanto.',
+    },
     missing: {
       title: 'Este alerta não está disponível',
       message: 'Foi enviado para outra conta, ou já não é contacto desta pessoa.',

@@ -20,6 +20,7 @@ export const progress = defineText({
       other: 'Reason: other.',
     },
     notSafe: 'This does not mean that everyone is safe.',
+    stale: 'No link to the server. This is as of {{time}} and may have changed.',
   },
   es: {
     raised: 'Emitido {{time}}',
@@ -40,6 +41,7 @@ export const progress = defineText({
       other: 'Motivo: otro.',
     },
     notSafe: 'Esto no significa que todos estén a salvo.',
+    stale: 'Sin conexión con el servidor. Última noticia: {{time}}. Puede haber cambiado.',
   },
   pt: {
     raised: 'Emitido {{time}}',
@@ -60,5 +62,6 @@ export const progress = defineText({
       other: 'Motivo: outro.',
     },
     notSafe: 'Isto não significa que todos estejam a salvo.',
+    stale: 'Sem ligação ao servidor. Última notícia: {{time}}. Pode ter mudado.',
   },
 });

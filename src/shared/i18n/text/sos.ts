@@ -43,12 +43,10 @@ export const sos = defineText({
       confirm: 'I’m safe',
     },
     stillNeedHelp: 'I still need help',
-    signIn: {
-      message: 'Your sign-in has lapsed. Nothing leaves this phone until you sign in.',
-      action: 'Sign in with a code',
-    },
-    outOfTouch:
-      'No link to the server now. This is the last news it gave; your position goes when the signal returns.',
+    outOfTouch: 'Your position goes when the signal returns.',
+    noFix: 'The SOS does not wait for a position: it follows as soon as there is one. Give yours on VHF 16.',
+    oldFix:
+      'This position is {{duration}} old. A new one follows as soon as the phone finds it. Give yours on VHF 16.',
     noLocation: {
       message: 'Location is not allowed, so the SOS cannot say where you are now.',
       action: 'Allow location',
@@ -108,12 +106,10 @@ export const sos = defineText({
       confirm: 'Estoy a salvo',
     },
     stillNeedHelp: 'Aún necesito ayuda',
-    signIn: {
-      message: 'Tu sesión ha caducado. Nada sale de este teléfono hasta que inicies sesión.',
-      action: 'Entrar con un código',
-    },
-    outOfTouch:
-      'Ahora no hay conexión con el servidor. Esto es lo último que se sabe; tu posición saldrá al volver la cobertura.',
+    outOfTouch: 'Tu posición saldrá al volver la cobertura.',
+    noFix: 'El SOS no espera a la posición: se enviará en cuanto haya una. Da la tuya por VHF 16.',
+    oldFix:
+      'Esta posición es de hace {{duration}}. Se enviará otra en cuanto el teléfono la obtenga. Da la tuya por VHF 16.',
     noLocation: {
       message: 'La ubicación no está permitida, así que el SOS no puede decir dónde estás ahora.',
       action: 'Permitir ubicación',
@@ -173,12 +169,10 @@ export const sos = defineText({
       confirm: 'Estou a salvo',
     },
     stillNeedHelp: 'Ainda preciso de ajuda',
-    signIn: {
-      message: 'A sua sessão expirou. Nada sai deste telefone até iniciar sessão.',
-      action: 'Entrar com um código',
-    },
-    outOfTouch:
-      'Agora não há ligação ao servidor. Isto é o último que se sabe; a sua posição segue quando a rede voltar.',
+    outOfTouch: 'A sua posição segue quando a rede voltar.',
+    noFix: 'O SOS não espera pela posição: ela segue assim que houver uma. Dê a sua no VHF 16.',
+    oldFix:
+      'Esta posição é de há {{duration}}. Segue outra assim que o telefone a obtiver. Dê a sua no VHF 16.',
     noLocation: {
       message: 'A localização não está permitida, por isso o SOS não pode dizer onde está agora.',
       action: 'Permitir localização',

@@ -16,9 +16,7 @@ const GRID_KEYS = [
 
 const KEYS = [
   ...GRID_KEYS,
-  'count',
-  'offset',
-  'totalLength',
+  'countTotal',
   'edition',
   'shortName',
   'units',
@@ -62,6 +60,10 @@ const PARAMETERS: Names = {
 };
 
 export const gridOf = (message: Message): string => GRID_KEYS.map((key) => message[key]).join();
+
+/** A rule that runs on one message. Unlike `count`, this number tells apart fields that are packed together. */
+export const ruleFor = ({ countTotal }: Message, actions: string): string =>
+  `if (countTotal == ${Number(countTotal)}) { ${actions} }`;
 
 export const memberOf = (message: Message): number => Number(message.perturbationNumber) || 0;
 

@@ -1,3 +1,5 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+
 import { expect, test, vi } from 'vitest';
 
 import { grib, hour, MIDDLE, near, valuesIn } from '../../../test/support/sea-files';
@@ -70,6 +72,31 @@ test('nodes that the bitmap leaves out are missing', async () => {
 test('steps in separate files make one series, in any order', async () => {
   const paths = [6, 0, 3].map((step) => grib(winds({ step }, around(step))));
   expect((await valuesIn(paths, MIDDLE, hour(4))).wind_u).toBeCloseTo(4);
+});
+
+test('any two steps are picked from a file of many', async () => {
+  const path = grib([12, 0, 3, 9, 6, 15].flatMap((step) => winds({ step }, around(step))));
+  expect((await valuesIn(path, MIDDLE, hour(7))).wind_u).toBeCloseTo(7);
+});
+
+test('a message may hold both components, as NCEP packs them', async () => {
+  const path = grib([{ shortName: '10u', values: around(3) }]);
+  const [u, v] = [path, grib([{ shortName: '10v', values: around(4) }])].map((each) => readFileSync(each));
+  let product = 16;
+  while (v[product + 4] !== 4) product += v.readUInt32BE(product);
+  const both = Buffer.concat([u.subarray(0, -4), v.subarray(product)]);
+  both.writeUInt32BE(both.length, 12);
+  writeFileSync(path, both);
+  expect(await valuesIn(path)).toEqual(near({ wind_u: 3, wind_v: 4 }));
+});
+
+test('a Gaussian grid has its own latitudes', async () => {
+  const rows = Array.from({ length: 64 * 128 }, (_, at) => Math.floor(at / 128));
+  const path = grib([{ shortName: 'sst', values: rows.map((row) => 273.15 + row / 2) }], {
+    sample: 'regular_gg_sfc_grib1',
+    grid: {},
+  });
+  expect((await valuesIn(path, { lat: 85.0965, lon: 0 })).temperature).toBeCloseTo(0.5, 3);
 });
 
 test('of two runs in a file, the newer is read', async () => {

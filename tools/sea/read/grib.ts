@@ -2,11 +2,19 @@ import { fstatSync, readSync } from 'node:fs';
 
 import { wrapBearing } from '@domain/geo';
 import { evenAxis } from '../../../supabase/functions/_shared/sea/axis.ts';
-import { span } from '../../../supabase/functions/_shared/sea/grid.ts';
 import { Scratch } from '../scratch';
 import { filterGrib } from './eccodes';
-import { gridOf, identifyMessage, listMessages, memberOf, type Message, nameOf } from './grib-messages';
-import { type AsStored, orient } from './orient';
+import {
+  gridOf,
+  identifyMessage,
+  listMessages,
+  memberOf,
+  type Message,
+  nameOf,
+  ruleFor,
+} from './grib-messages';
+import { readerOf } from './grib-values';
+import { orient } from './orient';
 import { isSeabed, type Match } from './quantities';
 import { collect, type Contents, damaged, PROJECTED, type Reading, Unusable } from './reading';
 
@@ -40,7 +48,7 @@ async function latitudesOf(path: string, message: Message): Promise<Float64Array
   ].map(Number);
   if (message.gridType !== 'regular_gg') return evenAxis(first, last, Number(message.Nj));
   const lats: number[] = [];
-  const rules = `if (count == ${Number(message.count)}) { print "[distinctLatitudes%.7f!1]"; }`;
+  const rules = ruleFor(message, 'print "[distinctLatitudes%.7f!1]";');
   await filterGrib(path, rules, (line) => lats.push(Number(line)));
   return Float64Array.from(lats).sort((one, other) => (one - other) * (last - first));
 }
@@ -50,47 +58,6 @@ function longitudesOf(message: Message): Float64Array {
   const way = message.iScansNegatively === '1' ? -1 : 1;
   const width = wrapBearing(way * (Number(message.longitudeOfLastGridPointInDegrees) - first)) || 360;
   return evenAxis(first, first + way * width, Number(message.Ni));
-}
-
-async function decode(path: string, messages: Message[], scratch: Scratch): Promise<Scratch> {
-  // The default, 9999, is a possible depth. The rules take only a whole number here.
-  const print = '{ set missingValue = 99999999; print "[values%.9g!4096]"; }';
-  let filled = 0;
-  await filterGrib(
-    path,
-    messages.map(({ count }) => `if (count == ${Number(count)}) ${print}`).join('\n'),
-    (line) => {
-      const values = new Float32Array(line.split(' ').map(Number));
-      scratch.write(filled, values);
-      filled += values.length;
-    },
-  );
-  if (filled !== messages.length * Number(messages[0].Ni) * Number(messages[0].Nj)) throw damaged(path);
-  return scratch;
-}
-
-/** A message can only be decoded whole, so a series is decoded to disk when it is first read. */
-function readerOf(path: string, messages: Message[], newScratch: () => Scratch): AsStored['read'] {
-  const [{ Ni, Nj, jPointsAreConsecutive }] = messages;
-  const isByColumn = jPointsAreConsecutive === '1';
-  const [lineCount, lineLength] = (isByColumn ? [Ni, Nj] : [Nj, Ni]).map(Number);
-  let decoded: Promise<Scratch> | undefined;
-  return async ({ steps, rows, columns }) => {
-    const scratch = await (decoded ??= decode(path, messages, newScratch()));
-    const [lines, along] = isByColumn ? [columns, rows] : [rows, columns];
-    const size = span(lines) * lineLength;
-    const values = new Float32Array(span(steps) * size);
-    for (let step = 0; step < span(steps); step++) {
-      scratch.read(
-        ((steps[0] + step) * lineCount + lines[0]) * lineLength,
-        values.subarray(step * size, (step + 1) * size),
-      );
-    }
-    return {
-      values: values.subarray(along[0]),
-      strides: isByColumn ? [size, 1, lineLength] : [size, lineLength, 1],
-    };
-  };
 }
 
 function describe(series: Series, lats: Float64Array, path: string, newScratch: () => Scratch): Reading {
@@ -112,15 +79,17 @@ function describe(series: Series, lats: Float64Array, path: string, newScratch: 
     read: readerOf(path, messages, newScratch),
     unpack: (value: number) => value,
   };
-  return { ...orient(stored, quantity), quantity, rank, stepsTogether: 1 };
+  // Each call to ecCodes goes through the whole file, so an import asks for all steps in one.
+  return { ...orient(stored, quantity), quantity, rank, stepsTogether: messages.length };
 }
 
 /** ecCodes stops without a word where a file ends within the first bytes of a message. */
-function endsInStump(file: number, last: Message): boolean {
-  const end = Number(last.offset) + Number(last.totalLength);
-  const rest = Buffer.alloc(Math.max(0, Math.min(4096, fstatSync(file).size - end)));
-  readSync(file, rest, 0, rest.length, end);
-  return /GRIB|(G|GR|GRI)$/.test(rest.toString('latin1'));
+function endsWithMessage(file: number): boolean {
+  const { size } = fstatSync(file);
+  const tail = Buffer.alloc(Math.min(4096, size));
+  readSync(file, tail, 0, tail.length, size - tail.length);
+  // Padding, or a bulletin's ending, may follow the closing digits.
+  return /7777[\s\x00\x030]*$/.test(tail.toString('latin1'));
 }
 
 export async function readGrib(
@@ -129,7 +98,7 @@ export async function readGrib(
   onClose: (close: () => void) => void,
 ): Promise<Contents> {
   const all = await listMessages(path);
-  if (all.length === 0 || endsInStump(file, all[all.length - 1])) throw damaged(path);
+  if (all.length === 0 || !endsWithMessage(file)) throw damaged(path);
   const found = new Map<string, Series>();
   for (const message of all) {
     const match = identifyMessage(message);

@@ -34,6 +34,7 @@ export async function answerPush(
   body: unknown,
 ): Promise<JsonReply> {
   if (authorization !== `Bearer ${PUSH_GATEWAY_SECRET}`) return failure(401, 'Unauthorized');
+  if (pushes.has('down')) return failure(503, 'Service Unavailable');
   const request = requestSchema.safeParse(body);
   if (!request.success) return failure(400, z.prettifyError(request.error));
 
@@ -53,5 +54,6 @@ export async function answerPush(
     message: push.message,
     error: 'BadDeviceToken',
   }));
-  return { status: 200, body: { success: 'ok', counts: sends.length, logs } };
+  const topics = request.data.notifications.filter(({ topic }) => topic).length;
+  return { status: 200, body: { success: 'ok', counts: sends.length + topics, logs } };
 }

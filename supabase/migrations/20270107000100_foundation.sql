@@ -40,7 +40,7 @@ return case when phone_time is not null then greatest('epoch', least(now(), case
   when phone_clock is null or phone_clock between now() - interval '90 seconds' and now() then phone_time
   -- A time ahead of the phone's own clock came from the satellites.
   when phone_time > phone_clock + interval '1 minute' then phone_time
-  else now() - make_interval(secs => extract(epoch from phone_clock - phone_time))
+  else to_timestamp(greatest(0, extract(epoch from now()) - extract(epoch from phone_clock - phone_time)))
 end)) end;
 
 create function private.fix_json(lat float8, lon float8, taken_at timestamptz, accuracy_m real) returns jsonb

@@ -31,6 +31,9 @@ language plpgsql stable set search_path = '' as $$
 declare
   me public.profiles;
 begin
+  if (nullif(current_setting('request.headers', true), '')::json ->> 'content-length')::bigint > 256000 then
+    perform private.refuse(413, 'request_too_large', 256000);
+  end if;
   select * into me from public.profiles p where p.id = auth.uid();
   if not found then
     if auth.uid() is null then

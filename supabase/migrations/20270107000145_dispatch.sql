@@ -10,7 +10,8 @@ begin
   -- Someone with no account gets the mariner's language and zone.
   select * into reader from public.profiles p where p.id = coalesce(notice.user_id, link.mariner_id);
 
-  if link.status is distinct from 'revoked' then
+  -- Whoever has stopped being a contact or an operator gets nothing that was still waiting.
+  if link.status is distinct from 'revoked' and (notice.audience <> 'operator' or reader.role = 'operator') then
     begin
       execute format('select %s($1)', (select k.facts::regproc from private.notice_kinds k where k.kind = notice.kind))
       into facts using notice;

@@ -87,6 +87,19 @@ create view private.latest_notices as
 select n.* from private.standing_notices n
 where n.kind in ('alert_raised', 'alert_cancelled', 'alert_closed', 'alert_reopened') and not n.superseded;
 
+-- The end of one SOS is not "safe" while the same person has another open. This gives that other one.
+create function private.another_open(alert public.alerts) returns uuid
+language plpgsql stable set search_path = '' as $$
+begin
+  if alert.kind <> 'sos' or private.is_open(alert.state) then
+    return null;
+  end if;
+  return (
+    select a.id from public.alerts a where a.user_id = alert.user_id and a.kind = 'sos' and private.is_open(a.state)
+    order by a.received_at desc limit 1
+  );
+end $$;
+
 create function private.alert_facts(notice public.notices) returns jsonb
 language plpgsql stable set search_path = '' as $$
 declare
@@ -112,10 +125,7 @@ begin
     facts := jsonb_set(facts, '{mariner,phone}', 'null') || '{"fix": null}';
   end if;
 
-  -- The end of one SOS is not "safe" while the same person has another open.
-  return facts || jsonb_build_object('another_open', alert.kind = 'sos' and not private.is_open(alert.state) and exists (
-    select from public.alerts a where a.user_id = alert.user_id and a.kind = 'sos' and private.is_open(a.state)
-  ));
+  return facts || jsonb_build_object('another_open', private.another_open(alert));
 end $$;
 
 insert into private.notice_kinds (kind, facts)

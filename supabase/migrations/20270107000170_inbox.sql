@@ -20,7 +20,7 @@ begin
       select private.received_json(n, a) from private.received_notices n join public.alerts a on a.id = n.alert_id
       where n.user_id = me.id and case
         when a.kind = 'test' then a.received_at > now() - interval '1 hour'
-        else private.is_open(a.state) or a.ended_at > now() - interval '24 hours'
+        else private.is_open(a.state) or a.ended_at > now() - interval '24 hours' and private.another_open(a) is null
       end
       order by n.told_at desc
     ),

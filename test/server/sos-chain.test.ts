@@ -77,7 +77,7 @@ describe('an SOS', () => {
   test("is mailed to each in their language, and to someone with no account in the mariner's", async () => {
     const sos = await raise(mariner);
     const [[toContact], [toPending], [toOperator]] = await Promise.all(
-      [contact.email, pending, operator.email].map(mailTo),
+      [contact.email, pending, operator.email].map((address) => mailTo(address)),
     );
 
     expect(toContact.text).toContain('Test mariner is asking for help at sea.');
@@ -89,7 +89,7 @@ describe('an SOS', () => {
       expect(text).toContain('64%');
     }
     expect(toContact.html).toContain(`/alert/${sos.id}"`);
-    expect(toOperator.html).toContain('/console"');
+    expect(toOperator.html).toContain(`/console?incident=${sos.id}"`);
     expect(await mailTo(vessel.email)).toEqual([]);
     expect(await mailTo(mariner.email)).toEqual([]);
   });
@@ -256,7 +256,9 @@ test('a report goes to vessels and operators, and not to contacts', async () => 
 describe('a test', () => {
   test('reaches the contacts and this phone, tagged TEST, and gives a pending address no position', async () => {
     await raise(mariner, { kind: 'test' });
-    const [[toContact], [toPending]] = await Promise.all([contact.email, pending].map(mailTo));
+    const [[toContact], [toPending]] = await Promise.all(
+      [contact.email, pending].map((address) => mailTo(address)),
+    );
 
     expect(await pushesTo(contact.phone)).toMatchObject([
       { title: 'TEST · Test mariner is testing their SOS' },

@@ -105,10 +105,13 @@ export const onIncident = async (operator, name, { id }, args = {}) =>
 export const pushedKinds = async ({ phone }) =>
   (await pushesTo(phone)).map(({ data }) => pushDataSchema.parse(data.body).kind);
 
-/** The refusal that a function's response or an RPC ends in, or null. */
+/** The refusal that a function's response or an RPC ends in, or null if it succeeds. Any other failure is thrown. */
 export async function refusalOf(call) {
-  const outcome = await call.catch((error) => error);
-  return readRefusal(outcome instanceof Response ? await outcome.json() : outcome);
+  const failure = await call.then(
+    (reply) => reply instanceof Response && !reply.ok && reply.json(),
+    (error) => error,
+  );
+  return failure ? (readRefusal(failure) ?? assert.fail(failure.message)) : null;
 }
 
 /** Someone signed in on a phone that takes pushes; `phone` is its token. */

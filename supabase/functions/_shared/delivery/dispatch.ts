@@ -2,6 +2,7 @@ import { callAsService } from '../http/index.ts';
 import { COMPOSERS } from './composers.ts';
 import type { Composer, Notice, Outcome } from './notice.ts';
 import { openMailer, pushSender } from './senders.ts';
+import { withUsableZone } from './time-zone.ts';
 
 type Channel = keyof Composer;
 
@@ -74,7 +75,7 @@ async function drain(channel: Channel, subject: string | null): Promise<number> 
   let notices: Notice[];
   do {
     notices = await callAsService<Notice[]>('claim_deliveries', { channel, batch: BATCH[channel], subject });
-    if (notices.length > 0) await SEND[channel](notices);
+    if (notices.length > 0) await SEND[channel](notices.map(withUsableZone));
     tried += notices.length;
   } while (notices.length === BATCH[channel] && performance.now() < deadline);
   return tried;

@@ -89,7 +89,8 @@ export interface MailDraft {
 export function layOutMail({ language, tone, subject, blocks }: MailDraft): MailContent {
   const parts = blocks.filter((block): block is Block => Boolean(block));
   return {
-    subject: subject.replace(/\s+/g, ' '),
+    // A mail reader would decode a name that begins with "=?" into other words.
+    subject: subject.replace(/\s+/g, ' ').replaceAll('=?', '= ?'),
     text: [subject, ...parts.map(({ text }) => text), `-- \n${DISCLAIMER[language]}\n`].join('\n\n'),
     html: `<!doctype html>
 <html lang="${language}"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1"><title>${escapeHtml(subject)}</title></head>

@@ -12,9 +12,16 @@ function droppable<T extends z.ZodType>(schema: T): z.ZodCatch<z.ZodOptional<z.Z
 
 const phoneTimeSchema = instantSchema.refine((time) => Date.parse(time) >= 0);
 
+// Postgres refuses a number too small for its column.
+const accuracySchema = z
+  .number()
+  .min(0)
+  .max(1e7)
+  .overwrite((metres) => Math.round(metres * 10) / 10);
+
 // 0° 0° is what a receiver reports when it has no fix.
 const sentFixSchema = latLonSchema
-  .extend({ at: phoneTimeSchema, accuracy_m: droppable(z.number().min(0).max(1e7)) })
+  .extend({ at: phoneTimeSchema, accuracy_m: droppable(accuracySchema) })
   .refine(({ lat, lon }) => lat !== 0 || lon !== 0);
 export type SentFix = z.infer<typeof sentFixSchema>;
 

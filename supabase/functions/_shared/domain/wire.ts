@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-/** An ISO time, with `Z` as phones write it or an offset as Postgres does. */
-export const instantSchema = z.iso.datetime({ offset: true });
+/** An ISO time, with `Z` as phones write it or an offset as Postgres does, which takes none of 16 hours. */
+export const instantSchema = z.iso.datetime({ offset: true }).regex(/(Z|[+-](0\d|1[0-5]):\d\d)$/);
 export const idSchema = z.guid();
 
 /** Characters as Postgres counts them: an emoji is one, not two. */

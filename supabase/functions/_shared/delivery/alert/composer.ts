@@ -1,7 +1,10 @@
 import { z } from 'zod';
 
+import { loadCentres } from '../../centres.ts';
+import { whomToCall } from '../../domain/call-advice.ts';
 import { ALERT_NOTICE_KINDS } from '../../domain/push.ts';
 import { appLink } from '../../http/settings.ts';
+import { callBlock } from '../call-block.ts';
 import { button, layOutMail, paragraph, quotation, rows } from '../mail-layout.ts';
 import type { Composer, Notice } from '../notice.ts';
 import { sceneFormat } from '../scene.ts';
@@ -16,7 +19,8 @@ function read({ kind, facts, audience, recipient }: Notice): { alert: AlertFacts
 }
 
 function pathOf({ audience }: Notice, alert: AlertFacts): string {
-  return audience === 'operator' ? '/console' : `/alert/${alert.id}`;
+  if (audience === 'operator') return `/console?incident=${alert.id}`;
+  return `/alert/${(audience !== 'vessel' && alert.another_open) || alert.id}`;
 }
 
 export const alertComposer: Composer = {
@@ -37,12 +41,13 @@ export const alertComposer: Composer = {
     };
   },
 
-  mail(notice) {
+  async mail(notice) {
     const { alert, title, lead, tone } = read(notice);
     const { language, user_id } = notice.recipient;
     const { labels } = ALERT_WORDS[language];
     const scene = sceneFormat(notice.recipient);
     const positionWithheld = alert.kind === 'test' && !user_id;
+    const shouldCall = alert.kind === 'sos' && notice.audience === 'contact' && !alert.ending;
     return layOutMail({
       language,
       tone,
@@ -52,6 +57,7 @@ export const alertComposer: Composer = {
         alert.ending?.note && quotation(labels.teamNote, alert.ending.note),
         alert.note && quotation(labels.note, alert.note),
         !positionWithheld && scene.position(alert.fix),
+        shouldCall && callBlock(whomToCall(await loadCentres(), alert.fix), language),
         rows([
           [labels.raised, scene.time(alert.raised_at)],
           [labels.received, scene.time(alert.received_at)],

@@ -11,7 +11,7 @@ import { pt } from './words-pt.ts';
 
 export const ALERT_WORDS: Record<Language, AlertWords> = { es, en, pt };
 
-export const alertFactsSchema = alertSummarySchema.extend({ another_open: z.boolean() });
+export const alertFactsSchema = alertSummarySchema.extend({ another_open: z.string().nullable() });
 export type AlertFacts = z.infer<typeof alertFactsSchema>;
 
 /** What a notice says, by push and by mail alike. */

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
+import { useDriftWatch } from '@/features/drift';
 import { useInboxWatch } from '@/features/inbox';
 import { useSosWatch } from '@/features/sos';
 
@@ -14,7 +15,12 @@ function IncomingAlerts(): null {
   return null;
 }
 
-/** Brings alerts to the front. A crash in either half leaves the other, and the SOS button. */
+function SharedDrifts(): null {
+  useDriftWatch();
+  return null;
+}
+
+/** Brings alerts to the front and fetches shared drifts. A crash in one leaves the others, and the SOS button. */
 export function AlertWatch(): ReactElement {
   return (
     <>
@@ -23,6 +29,9 @@ export function AlertWatch(): ReactElement {
       </ErrorBoundary>
       <ErrorBoundary fallback={null}>
         <IncomingAlerts />
+      </ErrorBoundary>
+      <ErrorBoundary fallback={null}>
+        <SharedDrifts />
       </ErrorBoundary>
     </>
   );

@@ -2,13 +2,14 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
+import { useDriftBanners } from '@/features/drift';
 import { useIncomingBanners } from '@/features/inbox';
 import { SosButton, useOwnBanners } from '@/features/sos';
 import { AlertBanners } from '@/shared/components/AlertBanners';
 import { Dock } from '@/shared/components/Dock';
 
 function OpenAlerts(): ReactElement {
-  return <AlertBanners banners={[...useOwnBanners(), ...useIncomingBanners()]} />;
+  return <AlertBanners banners={[...useOwnBanners(), ...useIncomingBanners(), ...useDriftBanners()]} />;
 }
 
 export function TabBar(props: BottomTabBarProps): ReactElement {

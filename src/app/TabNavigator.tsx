@@ -1,8 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import MapIcon from 'lucide-react-native/icons/map';
+import Waves from 'lucide-react-native/icons/waves-horizontal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DriftsScreen } from '@/features/drift';
 import { MapScreen } from '@/features/map';
 import type { TabRoutes } from '@/shared/navigation/routes';
 
@@ -28,6 +30,14 @@ export function TabNavigator(): ReactElement {
           options={{
             title: t('common.tabs.map'),
             tabBarIcon: ({ color, size }) => <MapIcon color={color} size={size} />,
+          }}
+        />
+        <Tabs.Screen
+          name="Drifts"
+          component={DriftsScreen}
+          options={{
+            title: t('common.tabs.drift'),
+            tabBarIcon: ({ color, size }) => <Waves color={color} size={size} />,
           }}
         />
       </Tabs.Navigator>

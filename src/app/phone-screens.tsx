@@ -1,5 +1,6 @@
 import { SignInAgainScreen } from '@/features/auth';
 import { ContactsScreen } from '@/features/contacts';
+import { DriftScreen, NewDriftScreen } from '@/features/drift';
 import { IncomingAlertScreen } from '@/features/inbox';
 import { OwnDetailsScreen, SettingsScreen } from '@/features/settings';
 import { MaydayScreen, ReportDangerScreen, ReportScreen, SosScreen, TestSosScreen } from '@/features/sos';
@@ -17,6 +18,8 @@ export const phoneScreens = (
     <Stack.Screen name="ReportDanger" component={ReportDangerScreen} />
     <Stack.Screen name="Report" component={ReportScreen} />
     <Stack.Screen name="IncomingAlert" component={IncomingAlertScreen} />
+    <Stack.Screen name="NewDrift" component={NewDriftScreen} />
+    <Stack.Screen name="Drift" component={DriftScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="OwnDetails" component={OwnDetailsScreen} />
     <Stack.Screen name="Contacts" component={ContactsScreen} />

@@ -36,14 +36,17 @@ language sql stable set search_path = '' as $$
   group by seen.id
 $$;
 
-create function public.list_drifts(count integer default 50) returns jsonb
+-- The page's length is mirrored by DRIFT_PAGE in domain/drift-share.ts.
+create function public.list_drifts(before timestamptz default null) returns jsonb
 language plpgsql stable security definer set search_path = '' as $$
 declare
   me public.profiles := private.caller();
 begin
   return to_jsonb(array(
     select private.drift_summary(d.id, me.id, d.listed_at)
-    from (select * from private.drifts_of(me) order by listed_at desc limit greatest(count, 0)) d
+    from (
+      select * from private.drifts_of(me) where listed_at < coalesce(before, 'infinity') order by listed_at desc limit 50
+    ) d
     order by d.listed_at desc
   ));
 end $$;

@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabRoutes = {
   Map: undefined;
+  Drifts: undefined;
 };
 
 export type Routes = {
@@ -24,6 +25,9 @@ export type Routes = {
   Report: { id: string };
   /** `unasked` when it came up by itself. */
   IncomingAlert: { id: string; unasked?: boolean };
+  /** With its start point. */
+  NewDrift: { lat: number; lon: number } | undefined;
+  Drift: { id: string };
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 };
 

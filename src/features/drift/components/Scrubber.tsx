@@ -1,6 +1,5 @@
 import type { DriftRun } from '@domain/drift';
 import { HOUR_MS, lineEnd, lineUntil } from '@domain/drift-course';
-import type { LatLon } from '@domain/geo';
 import { formatPosition } from '@domain/notation';
 import Slider from '@react-native-community/slider';
 import Pause from 'lucide-react-native/icons/pause';
@@ -11,6 +10,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/shared/components/IconButton';
 import { Text } from '@/shared/components/Text';
+import type { DeviceFix } from '@/shared/device/fix';
+import { useNow } from '@/shared/hooks/useNow';
 import { useFormat } from '@/shared/i18n/useFormat';
 import { palette, radius, space, touch } from '@/shared/theme';
 
@@ -20,7 +21,7 @@ import type { Playback } from '../hooks/usePlayback';
 interface Props {
   drift: DriftRun;
   playback: Playback;
-  own: LatLon | null;
+  own: DeviceFix | null;
 }
 
 export function Scrubber({
@@ -31,6 +32,7 @@ export function Scrubber({
   const { t } = useTranslation();
   const format = useFormat();
   const leg = useLeg();
+  const now = useNow();
   const point = lineEnd({ path: lineUntil(drift, time ?? to) });
   const hourOf = (moment: number): number => Math.ceil((moment - from) / HOUR_MS);
   const moment = time === undefined ? t('drift.detail.whole') : `${format.day(time)} ${format.time(time)}`;
@@ -65,7 +67,11 @@ export function Scrubber({
       <Text variant="caption" selectable>
         {point === lineEnd(drift) ? t('drift.ends', { position }) : position}
       </Text>
-      {own && <Text variant="caption">{t('drift.detail.fromYou', leg(own, point))}</Text>}
+      {own && (
+        <Text variant="caption">
+          {t('drift.detail.fromYou', { ...leg(own, point), age: format.age(now - own.at) })}
+        </Text>
+      )}
     </View>
   );
 }

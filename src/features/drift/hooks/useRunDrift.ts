@@ -7,7 +7,10 @@ import { newId } from '@/shared/device/ids';
 import { runDrift } from '../service/drifts';
 import type { DriftChoice } from './useDriftForm';
 
-export function useRunDrift(alertId?: string | null): UseMutationResult<DriftRun, Error, DriftChoice> {
+export function useRunDrift(
+  alertId: string | null,
+  onMade?: (run: DriftRun) => Promise<void>,
+): UseMutationResult<DriftRun, Error, DriftChoice> {
   // A request keeps its id until it is answered, so that trying again after a lost reply counts once.
   const [unanswered] = useState(() => new Map<string, string>());
   return useMutation({
@@ -17,6 +20,9 @@ export function useRunDrift(alertId?: string | null): UseMutationResult<DriftRun
       unanswered.set(JSON.stringify(request), id);
       return runDrift({ id, ...request });
     },
-    onSuccess: () => unanswered.clear(),
+    async onSuccess(run) {
+      unanswered.clear();
+      await onMade?.(run);
+    },
   });
 }

@@ -19,7 +19,7 @@ export const drift = defineText({
       emptyTitle: 'No drifts yet',
       emptyMessage:
         'Work out where wind and current carry a person or an object. Drifts from the rescue team also arrive here.',
-      saved: 'Could not check for new drifts. Those below open without signal.',
+      unchecked: 'Could not check for new drifts',
     },
     form: {
       title: 'New drift',
@@ -27,7 +27,6 @@ export const drift = defineText({
       tapChart: 'Tap the chart, or type the position.',
       start: 'Start point',
       useOwn: 'Use my position',
-      noOwn: 'Your position is not known yet. Tap the chart or type the position.',
       startAt: 'Start time',
       object: 'What is adrift',
       hours: 'Duration in hours',
@@ -37,6 +36,7 @@ export const drift = defineText({
       submit: 'Calculate',
       locked: 'Calculating drifts comes with Pro. Those from the rescue team reach you on any plan.',
       spent: 'You have used today’s {{limit}} drifts. The count starts again at {{time}}.',
+      more: 'Pro+ gives {{most}} a day.',
     },
     detail: {
       chart: 'Chart of the drift line and search area',
@@ -44,7 +44,10 @@ export const drift = defineText({
       pause: 'Pause',
       time: 'Time along the drift',
       whole: 'Whole drift',
-      fromYou: '{{distance}} from you, bearing {{bearing}}',
+      fromYou: '{{distance}} from your position ({{age}}), bearing {{bearing}}',
+      notHere: 'This drift is not on the phone yet',
+      goneTitle: 'This drift is not in your account',
+      gone: 'If it came by email, sign in with the address that received it.',
     },
     share: {
       as: 'Share as',
@@ -68,7 +71,7 @@ export const drift = defineText({
       emptyTitle: 'Aún no hay derivas',
       emptyMessage:
         'Calcula adónde llevan el viento y la corriente a una persona o un objeto. Aquí llegan también las derivas del equipo de rescate.',
-      saved: 'No se han podido buscar derivas nuevas. Las de abajo se abren sin cobertura.',
+      unchecked: 'No se han podido buscar derivas nuevas',
     },
     form: {
       title: 'Nueva deriva',
@@ -76,7 +79,6 @@ export const drift = defineText({
       tapChart: 'Toca la carta o escribe la posición.',
       start: 'Punto de inicio',
       useOwn: 'Usar mi posición',
-      noOwn: 'Aún no se conoce tu posición. Toca la carta o escribe la posición.',
       startAt: 'Hora de inicio',
       object: 'Qué va a la deriva',
       hours: 'Duración en horas',
@@ -86,6 +88,7 @@ export const drift = defineText({
       submit: 'Calcular',
       locked: 'El cálculo de derivas viene con Pro. Las del equipo de rescate te llegan con cualquier plan.',
       spent: 'Has usado las {{limit}} derivas de hoy. La cuenta vuelve a empezar a las {{time}}.',
+      more: 'Pro+ permite {{most}} al día.',
     },
     detail: {
       chart: 'Carta con la línea de deriva y la zona de búsqueda',
@@ -93,7 +96,10 @@ export const drift = defineText({
       pause: 'Pausar',
       time: 'Hora de la deriva',
       whole: 'Toda la deriva',
-      fromYou: 'A {{distance}} de ti, demora {{bearing}}',
+      fromYou: 'A {{distance}} de tu posición ({{age}}), demora {{bearing}}',
+      notHere: 'Esta deriva aún no está en el móvil',
+      goneTitle: 'Esta deriva no está en tu cuenta',
+      gone: 'Si te llegó por correo, inicia sesión con la dirección que la recibió.',
     },
     share: {
       as: 'Compartir como',
@@ -117,7 +123,7 @@ export const drift = defineText({
       emptyTitle: 'Ainda não há derivas',
       emptyMessage:
         'Calcule para onde o vento e a corrente levam uma pessoa ou um objeto. As derivas da equipa de salvamento também chegam aqui.',
-      saved: 'Não foi possível procurar novas derivas. As que estão abaixo abrem sem rede.',
+      unchecked: 'Não foi possível procurar novas derivas',
     },
     form: {
       title: 'Nova deriva',
@@ -125,7 +131,6 @@ export const drift = defineText({
       tapChart: 'Toque na carta ou escreva a posição.',
       start: 'Ponto de início',
       useOwn: 'Usar a minha posição',
-      noOwn: 'A sua posição ainda não é conhecida. Toque na carta ou escreva a posição.',
       startAt: 'Hora de início',
       object: 'O que está à deriva',
       hours: 'Duração em horas',
@@ -135,6 +140,7 @@ export const drift = defineText({
       submit: 'Calcular',
       locked: 'O cálculo de derivas vem com o Pro. As da equipa de salvamento chegam-lhe em qualquer plano.',
       spent: 'Já usou as {{limit}} derivas de hoje. A contagem recomeça às {{time}}.',
+      more: 'O Pro+ permite {{most}} por dia.',
     },
     detail: {
       chart: 'Carta com a linha de deriva e a área de busca',
@@ -142,7 +148,10 @@ export const drift = defineText({
       pause: 'Pausar',
       time: 'Hora da deriva',
       whole: 'Toda a deriva',
-      fromYou: 'A {{distance}} de si, azimute {{bearing}}',
+      fromYou: 'A {{distance}} da sua posição ({{age}}), azimute {{bearing}}',
+      notHere: 'Esta deriva ainda não está no telemóvel',
+      goneTitle: 'Esta deriva não está na sua conta',
+      gone: 'Se chegou por email, inicie sessão com o endereço que a recebeu.',
     },
     share: {
       as: 'Partilhar como',

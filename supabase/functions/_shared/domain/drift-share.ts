@@ -7,6 +7,8 @@ import { idSchema, instantSchema, textSchema } from './wire.ts';
 export const DRIFT_NOTICE_KIND = 'drift_shared';
 
 export const SHARE_LIMITS = { recipients: 50, messageCharacters: 1000, found: 20 } as const;
+/** How many drifts `list_drifts` gives at a time. */
+export const DRIFT_PAGE = 50;
 
 /** Someone with whom an operator can share a drift. */
 export const recipientSchema = z.object({

@@ -2,6 +2,7 @@ import type { DriftRun } from './drift.ts';
 import type { Language } from './language.ts';
 
 const en = {
+  arrived: 'Drift from the rescue team',
   objects: { person: 'Person in water', raft: 'Life raft', boat: 'Small boat', debris: 'Debris' },
   outcomes: {
     complete: 'Afloat to the end',
@@ -30,6 +31,7 @@ const en = {
 };
 
 const es: typeof en = {
+  arrived: 'Deriva del equipo de rescate',
   objects: {
     person: 'Persona en el agua',
     raft: 'Balsa salvavidas',
@@ -63,6 +65,7 @@ const es: typeof en = {
 };
 
 const pt: typeof en = {
+  arrived: 'Deriva da equipa de salvamento',
   objects: {
     person: 'Pessoa na água',
     raft: 'Jangada salva-vidas',

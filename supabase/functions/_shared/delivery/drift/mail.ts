@@ -1,7 +1,7 @@
 import type { DriftPoint } from '../../domain/drift.ts';
 import { lineEnd } from '../../domain/drift-course.ts';
 import { driftKmz, KMZ_TYPE } from '../../domain/drift-kmz.ts';
-import { areaCaption, DEMO_MARK, DRIFT_WORDS, driftFileName, driftTitle } from '../../domain/drift-words.ts';
+import { areaCaption, DEMO_MARK, DRIFT_WORDS, driftFileName } from '../../domain/drift-words.ts';
 import { distanceNm, trueBearing } from '../../domain/geo.ts';
 import { formatBearing, formatLatitude, formatLongitude } from '../../domain/notation.ts';
 import { readerFormat } from '../../domain/reader-format.ts';
@@ -73,11 +73,11 @@ export async function driftMail(notice: Notice): Promise<MailContent> {
         paragraph(words.outcomeNotes[drift.outcome]),
         positionsTable(drift, format),
         rows([
-          [words.object, driftTitle(drift, language)],
+          [words.object, words.objects[drift.object_type]],
           [words.sharedBy, share.operator_name],
-          ...drift.data.map(({ field, name, imported_at }): [string, string] => [
-            words.fields[field],
-            `${name}, ${words.imported} ${scene.ago(imported_at)}`,
+          ...drift.data.flatMap(({ field, name, imported_at }): [string, string][] => [
+            [words.fields[field], name],
+            [words.imported, `${format.dayTime(imported_at)} (${scene.ago(imported_at)})`],
           ]),
         ]),
         button(words.open, link),

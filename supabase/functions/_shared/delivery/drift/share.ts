@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
 import { driftRunSchema } from '../../domain/drift.ts';
-import { DEMO_MARK, driftTitle } from '../../domain/drift-words.ts';
+import { DEMO_MARK, DRIFT_WORDS, driftTitle } from '../../domain/drift-words.ts';
 import type { Notice } from '../notice.ts';
-import { SHARE_WORDS } from './words.ts';
 
 const factsSchema = z.object({
   message: z.string().nullable(),
@@ -25,7 +24,7 @@ export function readShare({
   recipient: { language },
 }: Notice): z.infer<typeof factsSchema> & { title: string; path: string } {
   const share = factsSchema.parse(facts);
-  const title = `${SHARE_WORDS[language].title}: ${driftTitle(share.drift, language)}`;
+  const title = `${DRIFT_WORDS[language].arrived}: ${driftTitle(share.drift, language)}`;
   return {
     ...share,
     title: share.drift.demo ? `${DEMO_MARK} · ${title}` : title,

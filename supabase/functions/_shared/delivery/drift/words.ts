@@ -1,7 +1,6 @@
 import type { Language } from '../../domain/language.ts';
 
 const en = {
-  title: 'Drift from the rescue team',
   lead: 'The rescue team has worked out where wind and current may lead. If you sight anything, call on VHF 16.',
   message: 'Message from the rescue team',
   object: 'Adrift',
@@ -10,8 +9,8 @@ const en = {
   picture: 'Chart of the coast, the drift line and the search area',
   positions: (hours: number): string => `Positions every ${hours} hours`,
   position: 'Position',
-  radius: 'Search within',
-  imported: 'imported',
+  radius: 'Search\nwithin',
+  imported: 'Imported',
   attached: 'The attached KMZ file opens in Google Earth and in many chart apps.',
   open: 'Open the drift in the app',
   signUp: 'To see it in the app, sign up with this email address. It is free.',
@@ -20,7 +19,6 @@ const en = {
 export const SHARE_WORDS: Record<Language, typeof en> = {
   en,
   es: {
-    title: 'Deriva del equipo de rescate',
     lead: 'El equipo de rescate ha calculado hacia dónde pueden arrastrar el viento y la corriente. Si avistas algo, llama por el canal 16 de VHF.',
     message: 'Mensaje del equipo de rescate',
     object: 'A la deriva',
@@ -29,14 +27,13 @@ export const SHARE_WORDS: Record<Language, typeof en> = {
     picture: 'Carta con la costa, la línea de deriva y la zona de búsqueda',
     positions: (hours) => `Posiciones cada ${hours} horas`,
     position: 'Posición',
-    radius: 'Radio de búsqueda',
-    imported: 'importado',
+    radius: 'Radio de\nbúsqueda',
+    imported: 'Importación',
     attached: 'El archivo KMZ adjunto se abre en Google Earth y en muchas apps de cartas náuticas.',
     open: 'Abrir la deriva en la app',
     signUp: 'Para verla en la app, regístrate con esta dirección de correo. Es gratis.',
   },
   pt: {
-    title: 'Deriva da equipa de salvamento',
     lead: 'A equipa de salvamento calculou para onde o vento e a corrente podem arrastar. Se avistar alguma coisa, chame no canal 16 de VHF.',
     message: 'Mensagem da equipa de salvamento',
     object: 'À deriva',
@@ -45,8 +42,8 @@ export const SHARE_WORDS: Record<Language, typeof en> = {
     picture: 'Carta com a costa, a linha de deriva e a área de busca',
     positions: (hours) => `Posições de ${hours} em ${hours} horas`,
     position: 'Posição',
-    radius: 'Raio de busca',
-    imported: 'importado',
+    radius: 'Raio de\nbusca',
+    imported: 'Importação',
     attached: 'O ficheiro KMZ em anexo abre no Google Earth e em muitas apps de cartas náuticas.',
     open: 'Abrir a deriva na app',
     signUp: 'Para a ver na app, crie uma conta com este endereço de email. É grátis.',

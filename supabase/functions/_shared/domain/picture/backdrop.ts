@@ -2,43 +2,36 @@ import { MEAN_EARTH_RADIUS_M, METRES_PER_NM, RADIANS_PER_DEGREE } from '../geo.t
 import { formatLatitude, formatLongitude } from '../notation.ts';
 import { CHART, type Frame, INKS, PICTURE } from './frame.ts';
 import { Raster } from './raster.ts';
-import { bar, lettering, type Spot, textWidth } from './shapes.ts';
+import { bar, lettering, textWidth } from './shapes.ts';
 
 /** The server holds outlines of the land, and the app's chart those of the sea. */
 export interface Coast {
   encloses: 'land' | 'sea';
   /** Each piece is rings of lon, lat, lon, lat… in the frame's longitudes, filled even-odd. Pieces may overlap. */
-  pieces: readonly (readonly ArrayLike<number>[])[];
+  pieces: readonly (readonly Float64Array[])[];
 }
 
-/** Bends in the coast that are smaller than this many points cannot be seen. */
-const FINEST_DETAIL = 0.4;
+const SHORE_SHIFTS = [
+  [0.8, 0],
+  [-0.4, 0.7],
+  [-0.4, -0.7],
+];
 const GRID_MINUTES = [1, 2, 5, 10, 15, 30, 60, 120, 300, 600, 1800];
 const GRID_TEXT = 10;
 const SCALE_MILES = [500, 200, 100, 50, 20, 10, 5, 2, 1, 0.5, 0.2];
 
-function visibleSpots(ring: ArrayLike<number>, frame: Frame): Spot[] {
-  const spots: Spot[] = [];
-  for (let at = 0; at < ring.length; at += 2) {
-    const x = frame.x(ring[at]);
-    const y = frame.y(ring[at + 1]);
-    const last = spots[spots.length - 1];
-    if (at < 6 || Math.abs(x - last.x) + Math.abs(y - last.y) > FINEST_DETAIL) spots.push({ x, y });
-  }
-  return spots;
-}
-
+/** The shore is the same shape shifted each way, under it. Stroked edges would show where pieces were cut. */
 function drawCoast(raster: Raster, frame: Frame, { encloses, pieces }: Coast): void {
-  const drawn = pieces.map((rings) => rings.map((ring) => visibleSpots(ring, frame)));
-  const edges = drawn
-    .flat()
-    .flatMap((ring) => ring.flatMap((spot, at) => bar(spot, ring[(at + 1) % ring.length], 1.2)));
-  // The fills go over the edges, which hides the seams between pieces and leaves the shore's outer half.
-  raster.fill(edges, INKS.coast);
-  for (const rings of drawn) {
-    const outlines = rings.map((ring) => ring.flatMap(({ x, y }) => [x, y]));
-    raster.fill(outlines, INKS[encloses], { evenOdd: true });
+  const shapes = pieces.map((rings) =>
+    rings.map((ring) => ring.map((degrees, at) => (at % 2 ? frame.y(degrees) : frame.x(degrees)))),
+  );
+  for (const shift of SHORE_SHIFTS) {
+    for (const rings of shapes) {
+      const shifted = rings.map((ring) => ring.map((points, at) => points + shift[at % 2]));
+      raster.fill(shifted, INKS.coast, { evenOdd: true });
+    }
   }
+  for (const rings of shapes) raster.fill(rings, INKS[encloses], { evenOdd: true });
 }
 
 function gridLines(from: number, to: number): number[] {

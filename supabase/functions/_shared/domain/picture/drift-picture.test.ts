@@ -1,0 +1,79 @@
+import { convertIndexedToRgb, decode } from 'fast-png';
+import { expect, test } from 'vitest';
+
+import { sampleDrift } from '../../../../../test/support/sample-drift';
+import { DRIFT_WORDS } from '../drift-words.ts';
+import { distanceNm } from '../geo.ts';
+import { readerFormat } from '../reader-format.ts';
+import { drawBackdrop, scaleOf } from './backdrop.ts';
+import { drawDrift } from './drift-picture.ts';
+import { CHART, frameDrift, INKS } from './frame.ts';
+import { GLYPHS } from './glyphs.ts';
+
+const square = (west, south, east, north) =>
+  Float64Array.of(west, south, east, south, east, north, west, north);
+
+/** Gives the colour that the PNG has at a spot. */
+function draw(drift, { land = [], time } = {}) {
+  const backdrop = drawBackdrop(frameDrift(drift), { encloses: 'land', pieces: [land] }, 2);
+  const png = decode(drawDrift(backdrop, drift, readerFormat('en', 'UTC'), time).png());
+  const rgb = convertIndexedToRgb(png);
+  return ({ x, y }) => {
+    const at = 3 * (Math.floor(2 * y) * png.width + Math.floor(2 * x));
+    return [...rgb.subarray(at, at + 3)];
+  };
+}
+
+test.each([-8.98, -179.93])('from longitude %d the line is drawn as far as the time given', (start_lon) => {
+  const drift = sampleDrift({ start_lon });
+  const frame = frameDrift(drift);
+  const spots = frame.spots(drift.path);
+  const [whole, early] = [draw(drift), draw(drift, { time: Date.parse(drift.path[10].t) })];
+
+  expect(frame.box.east - frame.box.west).toBeLessThan(1);
+  expect([0, 9, 21].map((hour) => whole(spots[hour]))).toEqual([INKS.red, INKS.navy, INKS.navy]);
+  expect([0, 9, 21].map((hour) => early(spots[hour]))).toEqual([INKS.red, INKS.navy, INKS.sea]);
+});
+
+test('land is drawn where it lies, and no shore where the stored coast was cut in open water', () => {
+  const drift = sampleDrift();
+  const [cell, itsSea, island] = [
+    square(-9.23, 41, -8, 43),
+    square(-9.23, 41, -8, 43),
+    square(-8.92, 42.1, -8.88, 42.14),
+  ];
+  const colourAt = draw(drift, { land: [cell, itsSea, island] });
+  const spots = frameDrift(drift).spots([-8.9, -9.23].map((lon) => ({ lat: 42.12, lon })));
+  expect(spots.map(colourAt)).toEqual([INKS.land, INKS.sea]);
+});
+
+test('only demo data carries the DEMO badge', () => {
+  const badge = { x: 347, y: 11 };
+  expect([true, false].map((demo) => draw(sampleDrift({ demo }))(badge))).toEqual([INKS.amber, INKS.navy]);
+});
+
+test.each([0, 42, -70])('at latitude %d the scale bar is as long as it says', (start_lat) => {
+  const frame = frameDrift(sampleDrift({ start_lat }));
+  const { south, north, west, east } = frame.box;
+  const lat = (south + north) / 2;
+  const { miles, length } = scaleOf(frame);
+  expect((distanceNm({ lat, lon: west }, { lat, lon: east }) * length) / CHART.width).toBeCloseTo(miles, 2);
+});
+
+test.each(Object.entries(DRIFT_WORDS))(
+  'every letter of the words and dates in %s can be drawn',
+  (language, words) => {
+    const { objects, outcomes, captions, start, localTime, miles } = words;
+    const days = Array.from({ length: 40 }, (_, step) =>
+      readerFormat(language, 'UTC').dayTime(Date.UTC(2027, 0, 10 * step)),
+    );
+    const text = [
+      ...[objects, outcomes, captions].flatMap(Object.values),
+      start,
+      localTime,
+      miles,
+      ...days,
+    ].join('');
+    expect([...text].filter((letter) => !GLYPHS[letter])).toEqual([]);
+  },
+);

@@ -1,5 +1,5 @@
 import type { DriftDetail } from '@domain/drift-share';
-import { MARGIN, PICTURE } from '@domain/picture/frame';
+import { MARGIN, PICTURE, STILL_PIXELS_PER_POINT } from '@domain/picture/frame';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PixelRatio, StyleSheet, View } from 'react-native';
@@ -10,7 +10,6 @@ import { fonts, palette } from '@/shared/theme';
 
 import type { PosterOrder } from '../hooks/useDriftFiles';
 import { useDayWords, useFactWords } from '../hooks/useDriftWords';
-import { STILL_PIXELS_PER_POINT } from '../service/pictures';
 import { PosterPicture } from './PosterPicture';
 
 interface Props {

@@ -2,7 +2,7 @@ import type { DriftRun } from '@domain/drift';
 import { courseSpan, HOUR_MS } from '@domain/drift-course';
 import { drawBackdrop } from '@domain/picture/backdrop';
 import { drawDrift } from '@domain/picture/drift-picture';
-import { frameDrift } from '@domain/picture/frame';
+import { frameDrift, STILL_PIXELS_PER_POINT } from '@domain/picture/frame';
 import type { Raster } from '@domain/picture/raster';
 import type { ReaderFormat } from '@domain/reader-format';
 import { strFromU8 } from 'fflate';
@@ -10,7 +10,6 @@ import { GIFEncoder } from 'gifenc';
 
 import { seasInView } from '@/shared/chart';
 
-export const STILL_PIXELS_PER_POINT = 3;
 const GIF_PIXELS_PER_POINT = 1.5;
 const MOST_GIF_STEPS = 24;
 const STEP_MS = 200;
@@ -31,6 +30,7 @@ function letTheScreenRun(): Promise<void> {
 /** The whole drift, as an address for an `Image`. */
 export async function driftStill(drift: DriftRun, format: ReaderFormat): Promise<string> {
   const picture = drawDrift(await backdropOf(drift, STILL_PIXELS_PER_POINT), drift, format);
+  await letTheScreenRun();
   return `data:image/png;base64,${btoa(strFromU8(picture.png(), true))}`;
 }
 

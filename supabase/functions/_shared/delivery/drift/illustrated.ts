@@ -3,13 +3,11 @@ import QuickLRU from 'quick-lru';
 import { type DriftRun, driftRunSchema } from '../../domain/drift.ts';
 import { drawBackdrop } from '../../domain/picture/backdrop.ts';
 import { drawDrift } from '../../domain/picture/drift-picture.ts';
-import { frameDrift } from '../../domain/picture/frame.ts';
+import { frameDrift, STILL_PIXELS_PER_POINT } from '../../domain/picture/frame.ts';
 import { readerFormat } from '../../domain/reader-format.ts';
 import { serviceClient } from '../../http/index.ts';
 import { loadLand } from '../../sea/store.ts';
 import type { Recipient } from '../notice.ts';
-
-const PIXELS_PER_POINT = 3;
 
 interface IllustratedDrift {
   drift: DriftRun;
@@ -21,7 +19,7 @@ async function illustrate(id: string): Promise<IllustratedDrift> {
   const drift = driftRunSchema.parse(data);
   const frame = frameDrift(drift);
   const land = await loadLand(serviceClient(), frame.box);
-  const backdrop = drawBackdrop(frame, { encloses: 'land', pieces: [land] }, PIXELS_PER_POINT);
+  const backdrop = drawBackdrop(frame, { encloses: 'land', pieces: [land] }, STILL_PIXELS_PER_POINT);
   const pictures: Record<string, Uint8Array> = {};
   return {
     drift,

@@ -2,12 +2,14 @@ import { convertIndexedToRgb, decode } from 'fast-png';
 import { expect, test } from 'vitest';
 
 import { sampleDrift } from '../../../../../test/support/sample-drift';
+import { landOfCell } from '../../../../../tools/sea/coastline';
+import { gatherLand } from '../../sea/coast-cells.ts';
 import { DRIFT_WORDS } from '../drift-words.ts';
 import { distanceNm } from '../geo.ts';
 import { readerFormat } from '../reader-format.ts';
 import { drawBackdrop, scaleOf } from './backdrop.ts';
 import { drawDrift } from './drift-picture.ts';
-import { CHART, frameDrift, INKS } from './frame.ts';
+import { CHART, frameDrift, INKS, STILL_PIXELS_PER_POINT } from './frame.ts';
 import { GLYPHS } from './glyphs.ts';
 
 const square = (west, south, east, north) =>
@@ -45,6 +47,20 @@ test('land is drawn where it lies, and no shore where the stored coast was cut i
   const colourAt = draw(drift, { land: [cell, itsSea, island] });
   const spots = frameDrift(drift).spots([-8.9, -9.23].map((lon) => ({ lat: 42.12, lon })));
   expect(spots.map(colourAt)).toEqual([INKS.land, INKS.sea]);
+});
+
+test('among the fjords of Chile the picture still leaves room in a mail of 300 kB', async () => {
+  const search_area = [
+    { lat: -49, lon: -74.6 },
+    { lat: -51, lon: -76 },
+    { lat: -51, lon: -73 },
+  ];
+  const drift = sampleDrift({ start_lat: -50, start_lon: -74.6, hours: 72, search_area });
+  const frame = frameDrift(drift);
+  const land = await gatherLand(frame.box, async (cell) => landOfCell(cell));
+  const backdrop = drawBackdrop(frame, { encloses: 'land', pieces: [land] }, STILL_PIXELS_PER_POINT);
+  expect(land.length).toBeGreaterThan(100);
+  expect(drawDrift(backdrop, drift, readerFormat('en', 'UTC')).png().length).toBeLessThan(170_000);
 });
 
 test('only demo data carries the DEMO badge', () => {

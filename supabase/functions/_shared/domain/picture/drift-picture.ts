@@ -6,7 +6,7 @@ import { formatPosition } from '../notation.ts';
 import type { ReaderFormat } from '../reader-format.ts';
 import { scaleOf } from './backdrop.ts';
 import { CHART, type Frame, frameDrift, INKS, MARGIN, PICTURE } from './frame.ts';
-import { drawLabel, placeLabels, squareAround } from './labels.ts';
+import { drawLabel, placeLabels, squareAround, wellApart } from './labels.ts';
 import type { Raster } from './raster.ts';
 import { dashedRing, disc, lettering, type Rectangle, rectangle, stroke, textWidth } from './shapes.ts';
 
@@ -47,7 +47,7 @@ function drawCourse(raster: Raster, drift: DriftRun, format: ReaderFormat, time?
     reached: Date.parse(t) <= (time ?? Infinity),
   }));
   // Labels are laid out for the whole drift, so that they keep their places as it plays. The ends go first.
-  const marks = [start, ...later.reverse()];
+  const marks = wellApart([start, ...later.reverse()]);
   const labels = placeLabels(marks, [
     drawScale(raster, frame, format),
     ...marks.map(({ mark }) => squareAround(mark, 6)),

@@ -8,6 +8,8 @@ import type { Rectangle, Spot } from './shapes.ts';
 export const PICTURE = { width: 360, height: 440 } as const;
 export const CHART: Rectangle = { x: 0, y: 52, width: PICTURE.width, height: 348 };
 export const MARGIN = 10;
+/** Sharp on a phone's screen. */
+export const STILL_PIXELS_PER_POINT = 3;
 
 export const INKS = {
   sea: [206, 228, 243],

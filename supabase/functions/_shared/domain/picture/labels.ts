@@ -30,6 +30,16 @@ export function squareAround({ x, y }: Spot, reach: number): Rectangle {
   return { x: x - reach, y: y - reach, width: 2 * reach, height: 2 * reach };
 }
 
+/** The first two, and those of the rest that are far enough from the others for a label to name only one. */
+export function wellApart<Label extends { mark: Spot }>(labels: readonly Label[]): Label[] {
+  const kept = labels.slice(0, 2);
+  for (const label of labels.slice(2)) {
+    const { x, y } = label.mark;
+    if (kept.every(({ mark }) => Math.hypot(mark.x - x, mark.y - y) > HEIGHT + SIDE)) kept.push(label);
+  }
+  return kept;
+}
+
 /** Puts each label by its mark, clear of `occupied` and of the labels before it. One with no room is left out. */
 export function placeLabels(
   labels: readonly { text: string; mark: Spot }[],

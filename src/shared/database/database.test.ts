@@ -38,6 +38,21 @@ test("a write made during another's transaction is not rolled back with it", asy
   expect(await database.all('SELECT * FROM marks')).toEqual([{ name: 'kept' }]);
 });
 
+test('an urgent write passes those that wait, and stays out of the transaction under way', async () => {
+  const database = createDatabase(async () => openNodeSqlite(), ['CREATE TABLE marks (name)']);
+  const failing = database.transaction(async () => {
+    void database.run("INSERT INTO marks VALUES ('usual')");
+    void database.runFirst("INSERT INTO marks VALUES ('press')");
+    void database.runFirst("INSERT INTO marks VALUES ('cancel')");
+    throw new Error('stop');
+  });
+
+  await expect(failing).rejects.toThrow('stop');
+  expect(await database.all('SELECT group_concat(name) AS made FROM marks')).toEqual([
+    { made: 'press,cancel,usual' },
+  ]);
+});
+
 test('opens on first use only, tells a second tab apart, and opens once that tab is gone', async () => {
   const held = new Error('NoModificationAllowedError: Access Handles cannot be created');
   const open = jest.fn().mockRejectedValueOnce(held).mockResolvedValue(openNodeSqlite());

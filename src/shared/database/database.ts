@@ -6,6 +6,8 @@ import type { Sql } from './sql';
 export interface Database extends Sql {
   /** Opens and migrates the file, as any first use does. */
   ready(): Promise<void>;
+  /** Like `run`, but ahead of the other calls that wait. The app may be killed before their turn is over. */
+  runFirst: Sql['run'];
   /** All or nothing. Inside, use only the `sql` handed in: the database itself waits for the end. */
   transaction<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
   /** Deletes the account's rows from every table that has an `account_id`. */
@@ -46,18 +48,18 @@ function explainOpening(cause: unknown): never {
 export function createDatabase(open: () => Promise<Sql>, migrations = MIGRATIONS): Database {
   let file: Sql | undefined;
   let migrated = false;
-  let lastCall: Promise<unknown> = Promise.resolve();
+  const waiting: Record<'first' | 'usual', (() => Promise<void>)[]> = { first: [], usual: [] };
+  let lastTurn: Promise<unknown> = Promise.resolve();
 
-  function inTurn<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
+  function inTurn<T>(work: (sql: Sql) => Promise<T>, queue = waiting.usual): Promise<T> {
     const call = async (): Promise<T> => {
       file ??= await open().catch(explainOpening);
       if (!migrated) await migrate(file, migrations);
       migrated = true;
       return work(file);
     };
-    const result = lastCall.then(call, call);
-    lastCall = result;
-    return result;
+    lastTurn = lastTurn.then(() => (waiting.first.shift() ?? waiting.usual.shift())?.());
+    return new Promise((resolve, reject) => queue.push(() => call().then(resolve, reject)));
   }
 
   const transaction: Database['transaction'] = (work) => inTurn((sql) => atomically(sql, work));
@@ -66,6 +68,7 @@ export function createDatabase(open: () => Promise<Sql>, migrations = MIGRATIONS
     ready: () => inTurn(() => Promise.resolve()),
     exec: (script) => inTurn((sql) => sql.exec(script)),
     run: (statement, values) => inTurn((sql) => sql.run(statement, values)),
+    runFirst: (statement, values) => inTurn((sql) => sql.run(statement, values), waiting.first),
     all: (statement, values) => inTurn((sql) => sql.all(statement, values)),
     transaction,
     eraseAccount: (accountId) =>

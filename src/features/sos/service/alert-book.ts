@@ -92,13 +92,13 @@ export function createAlertBook({ clock, database, session }: SosSetup): AlertBo
     const alert = alerts.get(id);
     unwritten.add(id);
     const statement = alert
-      ? database.run(
+      ? database.runFirst(
           `INSERT INTO own_alerts (id, account_id, raised_at, finished, alert) VALUES (?, ?, ?, ?, ?)
            ON CONFLICT (id) DO UPDATE
            SET raised_at = excluded.raised_at, finished = excluded.finished, alert = excluded.alert`,
           [id, alert.accountId, alert.raisedAt, Number(isFinished(alert)), JSON.stringify(alert)],
         )
-      : database.run('DELETE FROM own_alerts WHERE id = ?', [id]);
+      : database.runFirst('DELETE FROM own_alerts WHERE id = ?', [id]);
     writing = statement.then(() => alerts.get(id) === alert && unwritten.delete(id), retryLater);
   }
 

@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withInfoPlist } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -41,6 +42,10 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
+    // Expo's template and expo-file-system ask for these. The app keeps to its own folders and window.
+    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'].map(
+      (name) => `android.permission.${name}`,
+    ),
     adaptiveIcon: { foregroundImage: './assets/images/adaptive-icon.png', backgroundColor: NAVY },
   },
   web: { favicon: './assets/images/favicon.png', output: 'single', themeColor: NAVY },
@@ -76,4 +81,10 @@ const config: ExpoConfig = {
   extra: { hasAndroidMapsKey: androidGoogleMapsApiKey !== undefined },
 };
 
-export default config;
+// expo-task-manager always adds the background fetch mode, which a location task does not use.
+export default withInfoPlist(config, (plist) => {
+  plist.modResults.UIBackgroundModes = (plist.modResults.UIBackgroundModes as string[]).filter(
+    (mode) => mode !== 'fetch',
+  );
+  return plist;
+});

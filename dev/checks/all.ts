@@ -7,7 +7,10 @@ function script(name: string, npmScript: string, ...args: string[]): Step {
 }
 
 const WEB_EXPORT: Step = { name: 'Web export', command: ['tsx', 'dev/checks/export-web.ts'], yields: true };
-const SERVER = script('Database and functions', 'test:server');
+const SERVER = [
+  script('Database and functions', 'test:server'),
+  script('The background task under both presets', 'test:pocket'),
+];
 const BROWSER = [
   // These mostly wait on countdowns and polls, so there can be more of them than cores.
   script('Chromium', 'test:e2e', '--grep-invert', '@alone', '--workers', '3'),
@@ -23,7 +26,7 @@ const WITHOUT_SERVER = [
 
 /** Two lanes, one for each core: what needs the one server, and everything else. */
 async function runLanes(): Promise<Outcome[]> {
-  const first = [runStep(WEB_EXPORT), runStep(SERVER)];
+  const first = [runStep(WEB_EXPORT), runInTurn(SERVER)];
   const outcomes = await Promise.all([
     ...first,
     Promise.all(first).then(() => runInTurn(BROWSER)),

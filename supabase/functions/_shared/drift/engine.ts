@@ -71,7 +71,7 @@ function nearestWater(start: LatLon, land: Land): LatLon {
 function advanceAll(particles: Particle[], leg: Leg, time: number, feelsWind: boolean): Grid[] {
   const current = leg.current.at(time);
   const wind = feelsWind ? leg.wind.at(time) : null;
-  for (const particle of particles) advance(particle, current, wind, leg.shore);
+  advance(particles, current, wind, leg.shore);
   return [...current.used, ...(wind?.used ?? [])];
 }
 

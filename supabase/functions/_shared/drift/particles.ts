@@ -8,6 +8,7 @@ const PARTICLES = 1000;
 const RIM_DIRECTIONS = 48;
 const STEP_S = 3600;
 
+const DEGREES_PER_RADIAN = 1 / RADIANS_PER_DEGREE;
 const WGS84_RADIUS_M = 6_378_137;
 const WGS84_ECCENTRICITY_SQUARED = 0.00669437999014;
 /** Nearer a pole, east and north turn too much within one step. */
@@ -51,8 +52,7 @@ export function release({ lat, lon }: LatLon, leeway: Leeway): Particle[] {
   return particles;
 }
 
-/** Moves a particle for an hour by what it meets at its start. With no `wind`, by the current alone. */
-export function advance(particle: Particle, current: Snapshot, wind: Snapshot | null, shore: Shore): void {
+function step(particle: Particle, current: Snapshot, wind: Snapshot | null, shore: Shore): void {
   const { lat, lon } = particle;
   if (Math.abs(lat) > HIGHEST_LATITUDE || !current.sample(lat, lon)) {
     particle.state = 'no_current';
@@ -70,17 +70,16 @@ export function advance(particle: Particle, current: Snapshot, wind: Snapshot | 
   }
 
   // The geodesic to second order, which is within centimetres over an hour's drift.
-  const sin = Math.sin(lat * RADIANS_PER_DEGREE);
+  const sin = Math.sin(lat / DEGREES_PER_RADIAN);
   const cos = Math.sqrt(1 - sin * sin);
   const squash = 1 - WGS84_ECCENTRICITY_SQUARED * sin * sin;
-  const primeRadius = WGS84_RADIUS_M / Math.sqrt(squash);
+  const radiansPerSpeed = (STEP_S / WGS84_RADIUS_M) * Math.sqrt(squash);
   const ratio = squash / (1 - WGS84_ECCENTRICITY_SQUARED);
-  const across = (east * STEP_S) / primeRadius;
-  const up = (north * STEP_S) / primeRadius;
+  const across = east * radiansPerSpeed;
+  const up = north * radiansPerSpeed;
   const tan = sin / cos;
-  const dLat =
-    (ratio * (up - 0.5 * tan * (across * across + 3 * (ratio - 1) * up * up))) / RADIANS_PER_DEGREE;
-  const dLon = (across * (1 + tan * up)) / (cos * RADIANS_PER_DEGREE);
+  const dLat = ratio * (up - 0.5 * tan * (across * across + 3 * (ratio - 1) * up * up)) * DEGREES_PER_RADIAN;
+  const dLon = (across * (1 + tan * up) * DEGREES_PER_RADIAN) / cos;
 
   const landfall = shore.landfall(lon, lat, dLon, dLat);
   const made = landfall < 1 ? landfall : 1;
@@ -88,6 +87,11 @@ export function advance(particle: Particle, current: Snapshot, wind: Snapshot | 
   particle.lon = lon + made * dLon;
   particle.made = made;
   if (landfall <= 1) particle.state = 'ashore';
+}
+
+/** Moves each particle for an hour by what it meets at its start. With no `wind`, by the current alone. */
+export function advance(particles: Particle[], current: Snapshot, wind: Snapshot | null, shore: Shore): void {
+  for (const particle of particles) step(particle, current, wind, shore);
 }
 
 export function boxOf(points: LatLon[]): Box {

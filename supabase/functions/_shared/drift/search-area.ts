@@ -13,14 +13,18 @@ const NORMALS = Array.from({ length: SIDES }, (_, side) => ({
 /** The tightest outline with sides at fixed bearings that clears every point. Anticlockwise. */
 export function outlineAround(points: LatLon[]): LatLon[] {
   const narrowing = Math.cos(points[0].lat * RADIANS_PER_DEGREE);
+  const flat = new Float64Array(2 * points.length);
+  for (let at = 0; at < points.length; at++) {
+    flat[2 * at] = points[at].lon * narrowing;
+    flat[2 * at + 1] = points[at].lat;
+  }
   const reach = new Float64Array(SIDES);
   for (let side = 0; side < SIDES / 2; side++) {
-    const perLon = NORMALS[side].x * narrowing;
-    const perLat = NORMALS[side].y;
+    const { x, y } = NORMALS[side];
     let least = Infinity;
     let most = -Infinity;
-    for (let at = 0; at < points.length; at++) {
-      const along = points[at].lon * perLon + points[at].lat * perLat;
+    for (let at = 0; at < flat.length; at += 2) {
+      const along = flat[at] * x + flat[at + 1] * y;
       if (along < least) least = along;
       if (along > most) most = along;
     }

@@ -11,22 +11,32 @@ export function meanStep(axis: Float64Array): number {
 }
 
 /** The cell of an ascending axis that holds `value`, or the end cell on its side. */
-export function cellOf(axis: Float64Array, value: number): number {
+export function cellOf(axis: Float64Array, value: number, perStep = 1 / meanStep(axis)): number {
   const last = axis.length - 2;
-  const guess = ((value - axis[0]) / meanStep(axis)) | 0;
+  const guess = ((value - axis[0]) * perStep) | 0;
   let cell = guess < 0 ? 0 : guess > last ? last : guess;
   while (cell > 0 && value < axis[cell]) cell--;
   while (cell < last && value >= axis[cell + 1]) cell++;
   return cell;
 }
 
-/** The fractional index of `value`, or -1 off the axis. */
-export function locate(axis: Float64Array, value: number): number {
-  const cell = cellOf(axis, value);
-  const part = (value - axis[cell]) / (axis[cell + 1] - axis[cell]);
-  if (part < ON_NODE) return part > -ON_NODE ? cell : -1;
-  if (part > 1 - ON_NODE) return part < 1 + ON_NODE ? cell + 1 : -1;
-  return cell + part;
+/** Finds many values on one axis. */
+export class Ruler {
+  private readonly perStep: number = NaN;
+
+  constructor(private readonly axis: Float64Array) {
+    this.perStep = 1 / meanStep(axis);
+  }
+
+  /** The fractional index of `value`, or -1 off the axis. */
+  locate(value: number): number {
+    const { axis } = this;
+    const cell = cellOf(axis, value, this.perStep);
+    const part = (value - axis[cell]) / (axis[cell + 1] - axis[cell]);
+    if (part < ON_NODE) return part > -ON_NODE ? cell : -1;
+    if (part > 1 - ON_NODE) return part < 1 + ON_NODE ? cell + 1 : -1;
+    return cell + part;
+  }
 }
 
 /** The indices that an overview keeps: each `every`th, and the last so that it covers the same area. */

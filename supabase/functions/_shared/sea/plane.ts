@@ -1,9 +1,22 @@
 import { RADIANS_PER_DEGREE } from '../domain/geo.ts';
-import { locate } from './axis.ts';
+import { Ruler } from './axis.ts';
 import type { Nodes } from './grid.ts';
 
 /** How far a point with no node around it looks for one. */
 export const REACH_CELLS = 2;
+
+function bilinear(
+  values: Float32Array,
+  south: number,
+  north: number,
+  east: number,
+  up: number,
+  right: number,
+): number {
+  const below = values[south] + right * (values[south + east] - values[south]);
+  const above = values[north] + right * (values[north + east] - values[north]);
+  return below + up * (above - below);
+}
 
 /** One field at one instant. A sample is left in the members, so that taking one allocates nothing. */
 export class Plane {
@@ -16,6 +29,8 @@ export class Plane {
 
   private readonly lats: Float64Array;
   private readonly lons: Float64Array;
+  private readonly rows: Ruler;
+  private readonly columns: Ruler;
   private readonly middle: number;
 
   constructor(
@@ -25,6 +40,8 @@ export class Plane {
   ) {
     this.lats = lats;
     this.lons = lons;
+    this.rows = new Ruler(lats);
+    this.columns = new Ruler(lons);
     this.middle = (lons[0] + lons[lons.length - 1]) / 2;
   }
 
@@ -32,10 +49,23 @@ export class Plane {
   sample(lat: number, lon: number): boolean {
     const { lons, values, width } = this;
     const away = lon - this.middle;
-    const y = locate(this.lats, lat);
-    const x = locate(lons, away > 180 || away < -180 ? lon - 360 * Math.round(away / 360) : lon);
+    const y = this.rows.locate(lat);
+    const x = this.columns.locate(away > 180 || away < -180 ? lon - 360 * Math.round(away / 360) : lon);
     if (y < 0 || x < 0) return false;
 
+    const up = y - (y | 0);
+    const right = x - (x | 0);
+    const south = ((y | 0) * lons.length + (x | 0)) * width;
+    const north = up > 0 ? south + lons.length * width : south;
+    const east = right > 0 ? width : 0;
+    this.u = bilinear(values, south, north, east, up, right);
+    this.v = bilinear(values, south + width - 1, north + width - 1, east, up, right);
+    this.borrowed = false;
+    return !Number.isNaN(this.u) || this.sampleAmongGaps(y, x);
+  }
+
+  private sampleAmongGaps(y: number, x: number): boolean {
+    const { lons, values, width } = this;
     const row = y | 0;
     const column = x | 0;
     let u = 0;

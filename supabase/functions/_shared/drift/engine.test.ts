@@ -191,6 +191,13 @@ describe('the coast', () => {
     expect(isInside(areas[24].ring, path[6])).toBe(false);
   });
 
+  test('the Río de la Plata is water, up to its shores', async () => {
+    const inwards = await drift({ lat: -35.6, lon: -55.7, hours: 72, current: [-1, 0], land: landIn });
+    expect([inwards.outcome, inwards.path.at(-1).lon]).toEqual(['ashore', expect.closeTo(-57.25, 1)]);
+    const offMontevideo = await drift({ lat: -35, lon: -56.2, current: [0, -0.2], land: landIn });
+    expect(offMontevideo.outcome).toBe('complete');
+  });
+
   test('among the islands and rías of Galicia, no line crosses land', () => {
     const between = (from, to) =>
       fc.noBias(fc.integer({ min: from * 1000, max: to * 1000 })).map((each) => each / 1000);

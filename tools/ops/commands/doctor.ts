@@ -1,7 +1,8 @@
 import type { Command } from 'commander';
 
+import { examineServer } from '../doctor/examine';
+
 async function doctor(): Promise<void> {
-  const { examineServer } = await import('../doctor/examine');
   const findings = await examineServer();
   for (const { level, part, text } of findings) console.log(`${level.padEnd(9)}${part.padEnd(11)}${text}`);
   console.log(

@@ -2,7 +2,8 @@ export const LOOPBACK = '127.0.0.1';
 
 /** `npm run dev` and the tests have a stack each, so that a test run never wipes the demo's data. */
 export const DEMO_BASE_PORT = 54321;
-const TEST_BASE_PORT = 54421;
+/** Below the ports that systems lend to outgoing connections, of which the tests make thousands. */
+const TEST_BASE_PORT = 24321;
 /** Where a phone's development build looks for the app. */
 const METRO_PORT = 8081;
 

@@ -1,10 +1,17 @@
 import type { AudioMode } from 'expo-audio';
 
+const listeners = new Set<() => void>();
+
 export const fakeAudio = {
   mode: {} as Partial<AudioMode>,
   loop: false,
   playing: false,
   onLockScreen: false,
+  /** What a player does twice a second. One that may not play in the background is paused there. */
+  reportStatus(): void {
+    if (fakeAudio.playing && fakeAudio.mode.shouldPlayInBackground)
+      listeners.forEach((listener) => listener());
+  },
   reset(): void {
     Object.assign(fakeAudio, { mode: {}, loop: false, playing: false, onLockScreen: false });
   },
@@ -19,6 +26,8 @@ export function createAudioPlayer(): object {
     set loop(loop: boolean) {
       fakeAudio.loop = loop;
     },
+    addListener: (event: string, listener: () => void) =>
+      event === 'playbackStatusUpdate' && listeners.add(listener),
     play: () => (fakeAudio.playing = true),
     pause: () => (fakeAudio.playing = false),
     setActiveForLockScreen: (active: boolean) => (fakeAudio.onLockScreen = active),

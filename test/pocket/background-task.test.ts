@@ -106,6 +106,32 @@ test('a run that brings only an error still ends the countdown', async () => {
   expect(phone.phase()).toBe('sent');
 });
 
+test('if the fixes stop once the phone is locked, the siren’s own reports end the countdown', async () => {
+  await phone.startSiren();
+  await pressAndPocket(phone);
+  phone.sleep(20);
+  phone.fakeAudio.reportStatus();
+  await untilSent();
+
+  expect(await phone.records()).toMatchObject([ANCHORAGE]);
+});
+
+test('beside a trip, the SOS quickens the one stream of fixes and leaves it running', async () => {
+  const onFixes = jest.fn().mockRejectedValue(new Error('The trip could not store a fix'));
+  const need = async () => ({ intervalMs: 900_000, notice: { title: 'Trip', body: 'Under way' } });
+  phone.backgroundLocation.join({ need, onFixes });
+  await phone.backgroundLocation.review();
+  await pressAndPocket(phone);
+  expect(phone.fakeGps.updates.options.timeInterval).toBe(5000);
+  await phone.float(20);
+  expect(phone.phase()).toBe('sent');
+  expect(onFixes).toHaveBeenCalledTimes(5);
+
+  await phone.setLocked(false);
+  phone.sos.imSafe();
+  await until('the trip’s own interval', () => phone.fakeGps.updates.options.timeInterval === 900_000);
+});
+
 test('battery −1, a fix at 0° 0° and one with an absurd date are left out, and the SOS goes', async () => {
   phone.fakeBattery.level = -1;
   await phone.pressSos();

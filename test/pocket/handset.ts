@@ -8,8 +8,10 @@ import { ALERT_REQUESTS, startFaultProxy } from '../../dev/link/fault-proxy';
 import { createPerson, localSupabase, sql } from '../../dev/stack';
 import { closeDatabase } from '../../dev/stack/database';
 
-jest.mock('expo', () => ({ ...jest.requireActual('expo-modules-core'), registerRootComponent: () => {} }));
+jest.mock('expo', () => ({ registerRootComponent: () => {} }));
+// Leaves out the screens, which take most of the time to compile.
 jest.mock('@/app/App', () => ({}));
+jest.mock('@/features/sos', () => jest.requireActual('@/features/sos/service'));
 
 export const ANCHORAGE = { lat: 42.25, lon: -9.5 };
 
@@ -37,12 +39,15 @@ function loadBundle() {
   return {
     ...fake('expo-location'),
     ...fake('expo-task-manager'),
+    ...fake('expo-audio'),
     ...fake('expo-battery'),
     ...fake('expo-notifications'),
     ...fake('expo-secure-store'),
     ...fake('react-native-community__netinfo'),
     ...fake('app-state'),
     ...jest.requireActual('@/features/sos/service'),
+    ...jest.requireActual('@/shared/device/background-location'),
+    ...jest.requireActual('@/shared/device/siren'),
     ...jest.requireActual('@/shared/supabase/client'),
     ...jest.requireActual('@/shared/i18n/shown-language'),
     ...jest.requireActual('@/store/useSosStore'),

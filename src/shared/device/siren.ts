@@ -2,8 +2,17 @@ import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-aud
 
 import { i18n } from '@/shared/i18n';
 
+import { clock } from './clock';
+
 let player: AudioPlayer | null = null;
 let wanted = false;
+
+function createPlayer(): AudioPlayer {
+  const created = createAudioPlayer(require('@assets/sounds/siren.wav'));
+  // It reports twice a second, also with timers frozen. That ends a countdown when no fix comes to do so.
+  created.addListener('playbackStatusUpdate', clock.catchUp);
+  return created;
+}
 
 export async function startSiren(): Promise<void> {
   wanted = true;
@@ -13,7 +22,7 @@ export async function startSiren(): Promise<void> {
     interruptionMode: 'doNotMix',
   });
   if (!wanted) return;
-  player ??= createAudioPlayer(require('@assets/sounds/siren.wav'));
+  player ??= createPlayer();
   player.loop = true;
   player.play();
   // Without lock screen controls, Android stops background sound after three minutes.

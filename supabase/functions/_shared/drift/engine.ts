@@ -12,8 +12,8 @@ import { convexHull, outlineAround } from './search-area.ts';
 import { Shore } from './shore.ts';
 
 /** Data is loaded a leg at a time, around the particles, so memory does not grow with the distance. */
-const LEG_MS = 24 * HOUR_MS;
-const LEG_MARGIN_M = 40_000;
+const LEG_MS = 12 * HOUR_MS;
+const LEG_MARGIN_M = 20_000;
 
 /** The stored coast cuts corners, so a start this far inside it may really be in the water. */
 const COAST_ERROR_M = 250;

@@ -2,7 +2,7 @@ import type { Box } from '../sea/box.ts';
 import { isCellBorder } from '../sea/coast-cells.ts';
 import type { Land } from '../sea/land.ts';
 
-const SIDE = 128;
+const SIDE = 64;
 
 /** The coast's edges within a box, sorted into squares so that a step meets only those near it. */
 export class Shore {

@@ -4,6 +4,7 @@ import Waves from 'lucide-react-native/icons/waves-horizontal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useRescueCentres } from '@/features/centres';
 import { DriftsScreen } from '@/features/drift';
 import { MapScreen } from '@/features/map';
 import type { TabRoutes } from '@/shared/navigation/routes';
@@ -16,6 +17,8 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
+  // The operator's corrections must arrive while there is signal, before any emergency.
+  useRescueCentres();
   return (
     <>
       <AlertWatch />

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { sql } from '../../../dev/stack';
+import { minutesAgo, SPOT } from '../../support/alerts';
+import { SIGNED_IN } from './cast';
 
 const id = randomUUID();
 
@@ -19,7 +21,19 @@ export const tables = {
 };
 
 export const rpcs = {
+  sea_access: { allowed: SIGNED_IN },
   sea_coverage: { allowed: ['operator'] },
   sea_catalogue: { args: () => ({ format: 0, fields: ['wind'], since: null, until: null }), allowed: [] },
   publish_sea_import: { args: () => ({ import_id: id }), allowed: [] },
+};
+
+export const functions = {
+  'POST sea': [
+    {
+      path: () => 'sea/tile',
+      body: () => ({ layer: 'wind', at: minutesAgo(0), z: 9, x: 0, y: 256 }),
+      allowed: SIGNED_IN,
+    },
+    { path: () => 'sea/point', body: () => ({ ...SPOT, times: [minutesAgo(0)] }), allowed: SIGNED_IN },
+  ],
 };

@@ -28,6 +28,8 @@ export interface IndexedPicture {
   pixels: Uint8Array;
   /** Red, green, blue, red… */
   palette: ArrayLike<number>;
+  /** From 0 to 255, for the palette's first colours. The rest are opaque. */
+  opacities?: number[];
 }
 
 export function indexedPng({
@@ -36,6 +38,7 @@ export function indexedPng({
   depth,
   pixels,
   palette,
+  opacities,
 }: IndexedPicture): Uint8Array<ArrayBuffer> {
   const rowBytes = Math.ceil((width * depth) / 8);
   // Each row starts with a zero, for "no filter".
@@ -47,6 +50,7 @@ export function indexedPng({
     SIGNATURE.concat(
       chunk('IHDR', [...bigEndian(width), ...bigEndian(height), depth, INDEXED_COLOUR, 0, 0, 0]),
       chunk('PLTE', palette),
+      opacities ? chunk('tRNS', opacities) : [],
       chunk('IDAT', zlibSync(rows, { level: 1 })),
       chunk('IEND', []),
     ),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { DRIFT_REFUSALS } from './drift.ts';
+import { SEA_REFUSALS } from './sea-conditions.ts';
 
 /** Every reason for which our server says no. The app translates each. */
 export const REFUSAL_CODES = [
@@ -24,6 +25,7 @@ export const REFUSAL_CODES = [
   'too_many_recipients',
   'recipient_gone',
   ...DRIFT_REFUSALS,
+  ...SEA_REFUSALS,
 ] as const;
 export type RefusalCode = (typeof REFUSAL_CODES)[number];
 

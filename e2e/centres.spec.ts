@@ -1,6 +1,7 @@
 import { BUNDLED_CENTRES } from '@domain/centres/bundled';
 
 import { ALONE, button, expect, serviceClient, sql, test, text } from './support';
+import { loseSignal } from './support/sea';
 import { sendSosNow } from './support/sos';
 
 test.afterEach(() => sql('delete from rescue_centres'));
@@ -15,7 +16,7 @@ test(
     await page.waitForFunction(() => localStorage.getItem('vigiamar.rescue-centres'));
     await button(page, t('sos.button')).waitFor();
 
-    await page.route(/\/(rest|functions|auth)\/v1\//, (route) => route.abort());
+    await loseSignal(page);
     await page.reload();
     await sendSosNow(page, t);
     await expect(text(page, '900 111 222')).toBeVisible();

@@ -58,3 +58,19 @@ export class File {
     this.uri = destination.uri;
   }
 }
+
+export class Directory {
+  constructor(readonly uri: string) {}
+
+  private get contents(): string[] {
+    return [...fakeDisk.files.keys()].filter((file) => file.startsWith(`${this.uri}/`));
+  }
+
+  get exists(): boolean {
+    return this.contents.length > 0;
+  }
+
+  delete(): void {
+    for (const file of this.contents) fakeDisk.files.delete(file);
+  }
+}

@@ -34,7 +34,8 @@ export function Surface({
   /** Where to go once the map is ready, and null from then on. */
   const waiting = useRef<Camera | null>(opening);
   const [view, setView] = useState<ChartView>();
-  const revision = useTileFiles(sources, view);
+  const revision = useTileFiles(sources[0], view);
+  const versions = sources.map(({ version }) => version);
 
   function glide(camera: Camera, duration: number): void {
     // Apple's camera has no zoom, and Android throws when given a region before its first layout.
@@ -85,11 +86,11 @@ export function Surface({
     >
       {sources.map(({ id, folder, tileSize, maxZoom }, index) => (
         <UrlTile
-          key={id}
+          key={folder}
           testID={`chart-tiles-${id}`}
           // Offline, nothing is fetched from this address, but a change in it has the files read again.
-          // On iOS that also lifts a layer over the others, so all of them change together, in order.
-          urlTemplate={`${folder}/{z}/{x}/{y}?${revision}`}
+          // On iOS that also lifts a layer over the others, so those above it change with it, in order.
+          urlTemplate={`${folder}/{z}/{x}/{y}?${[revision, ...versions.slice(0, index + 1)].join('-')}`}
           tileCachePath={folder}
           offlineMode
           tileSize={tileSize}

@@ -71,3 +71,15 @@ export function tilesInView(view: ChartView, z: number, margin = 0): Tile[] {
   }
   return tiles;
 }
+
+/** Where a tile is missing, the native map enlarges one from up to this many zooms farther out. */
+export const STAND_IN_ZOOMS = 3;
+
+/** A tile and then those that can stand in for it, the closest first. */
+export function withStandIns({ z, x, y }: Tile): Tile[] {
+  return Array.from({ length: Math.min(z, STAND_IN_ZOOMS) + 1 }, (_, up) => ({
+    z: z - up,
+    x: x >> up,
+    y: y >> up,
+  }));
+}

@@ -31,13 +31,14 @@ export interface Tile {
 }
 
 export interface TileSource {
-  /** Changes whenever the pictures do. */
   id: string;
+  /** Changes whenever the pictures do. */
+  version: number;
   /** Closer zooms enlarge this one's tiles. */
   maxZoom: number;
   /** The pictures' width in pixels. */
   tileSize: number;
-  /** On a phone, `load` leaves each PNG at `folder/z/x/y`. */
+  /** A phone reads each PNG from `folder/z/x/y`. It calls `load` only for the base, to have them written. */
   folder: string;
   /** Gives a file's address on a phone, an object URL for the chart to revoke on the web, or null for no tile. */
   load: (tile: Tile) => Promise<string | null>;

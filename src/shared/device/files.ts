@@ -1,5 +1,5 @@
 import { Asset } from 'expo-asset';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 /** The bytes of a file imported from assets/. */
 export async function readBundledFile(asset: number): Promise<Uint8Array> {
@@ -33,4 +33,15 @@ export function writeFile(uri: string, content: Uint8Array | string): void {
 export function readText(uri: string): string | null {
   const file = new File(uri);
   return file.exists ? file.textSync() : null;
+}
+
+export function removeFile(uri: string): void {
+  const file = new File(uri);
+  if (file.exists) file.delete();
+}
+
+/** With all that is in it. */
+export function removeFolder(uri: string): void {
+  const folder = new Directory(uri);
+  if (folder.exists) folder.delete();
 }

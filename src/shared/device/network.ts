@@ -13,3 +13,8 @@ export function onReconnect(listener: () => void): () => void {
     if (changed && isConnected !== false) listener();
   });
 }
+
+/** Calls back when the phone says that it has no link. A hint to check, since it can be wrong. */
+export function onDisconnect(listener: () => void): () => void {
+  return NetInfo.addEventListener(({ isConnected }) => isConnected === false && listener());
+}

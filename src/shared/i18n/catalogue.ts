@@ -16,6 +16,7 @@ export { onboarding } from './text/onboarding';
 export { pocket } from './text/pocket';
 export { progress } from './text/progress';
 export { report } from './text/report';
+export { sea } from './text/sea';
 export { settings } from './text/settings';
 export { sos } from './text/sos';
 export { testSos } from './text/test-sos';

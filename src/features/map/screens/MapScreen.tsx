@@ -1,18 +1,21 @@
+import type { LatLon } from '@domain/geo';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Settings from 'lucide-react-native/icons/settings';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { LayersButton, SeaPanel, useSeaLayers } from '@/features/sea';
 import { Chart, type ChartHandle } from '@/shared/chart';
 import { IconButton } from '@/shared/components/IconButton';
 import { space } from '@/shared/theme';
 import { useOwnFix } from '@/store/usePositionStore';
 
 import { OwnPosition } from '../components/OwnPosition';
+import { PointSheet } from '../components/PointSheet';
 import { ReadinessHint } from '../components/ReadinessHint';
 
 export function MapScreen(): ReactElement {
@@ -20,10 +23,21 @@ export function MapScreen(): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const chart = useRef<ChartHandle>(null);
-  const fix = useOwnFix(useIsFocused());
+  const focused = useIsFocused();
+  const fix = useOwnFix(focused);
+  const sea = useSeaLayers(focused);
+  const [tapped, setTapped] = useState<LatLon | null>(null);
   return (
     <View style={styles.screen}>
-      <Chart ref={chart} accessibilityLabel={t('map.chart')} own={fix} />
+      <Chart
+        ref={chart}
+        accessibilityLabel={t('map.chart')}
+        own={fix}
+        overlays={sea.overlays}
+        markers={tapped ? [{ id: 'tapped', kind: 'time', position: tapped, selected: true }] : []}
+        onViewChange={sea.onViewChange}
+        onPress={setTapped}
+      />
       <View style={[styles.top, { top: insets.top + space.lg }]}>
         <View style={styles.banners}>
           <OwnPosition fix={fix} />
@@ -36,6 +50,7 @@ export function MapScreen(): ReactElement {
             label={t('settings.title')}
             onPress={() => navigation.navigate('Settings')}
           />
+          <LayersButton />
           {fix && (
             <IconButton
               floating
@@ -52,6 +67,10 @@ export function MapScreen(): ReactElement {
           />
         </View>
       </View>
+      <View style={styles.foot}>
+        <SeaPanel sea={sea} />
+      </View>
+      {tapped && <PointSheet position={tapped} onClose={() => setTapped(null)} />}
     </View>
   );
 }
@@ -64,6 +83,15 @@ const styles = StyleSheet.create({
     right: space.lg,
     flexDirection: 'row',
     gap: space.md,
+    pointerEvents: 'box-none',
+  },
+  // Clear of the SOS button, which rises above the tab bar.
+  foot: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    bottom: space.xxl,
+    gap: space.sm,
     pointerEvents: 'box-none',
   },
   banners: { flex: 1, gap: space.sm, pointerEvents: 'box-none' },

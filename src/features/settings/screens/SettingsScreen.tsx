@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useProfile, useProfileChange } from '@/features/account';
 import { LapsedNotice } from '@/features/auth';
 import { PushWarning } from '@/features/inbox';
+import { SavedSeaRow } from '@/features/sea';
 import { LanguageChips } from '@/shared/components/LanguageChips';
 import { Page } from '@/shared/components/Page';
 import { Problem } from '@/shared/components/Problem';
@@ -51,6 +52,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       <PushWarning />
       <LanguageChips onChange={(language) => change.mutate({ language })} />
       <Problem error={change.error} />
+      <RowGroup>
+        <SavedSeaRow />
+      </RowGroup>
       <RowGroup title={t('settings.account')}>
         <SignOutRow />
       </RowGroup>

@@ -20,7 +20,8 @@ export function useBaseTiles(): { source: TileSource; failed: boolean } {
   }, [failed]);
 
   const source: TileSource = {
-    id: `base-${attempt}`,
+    id: 'base',
+    version: attempt,
     maxZoom: MAX_ZOOM,
     tileSize: BASE_TILE_PIXELS,
     folder: baseFolder(),

@@ -17,37 +17,27 @@ function surroundings(view: ChartView): Tile[] {
 }
 
 /**
- * The native map reads tiles from files, so this has the sources write those in view. It returns a
- * count that rises whenever the map should read them again.
+ * The native map reads tiles from files, so this has the base write those in view. It returns a count
+ * that rises whenever the map should read them again.
  */
-export function useTileFiles(sources: readonly TileSource[], view: ChartView | undefined): number {
+export function useTileFiles(base: TileSource, view: ChartView | undefined): number {
   const [revision, setRevision] = useState(0);
-  const shown = useRef(new Map<string, Set<string>>());
+  const shown = useRef(new Set<string>());
 
-  const prepare = useEffectEvent((inSight: ChartView, signal: AbortSignal) => {
-    const before = shown.current;
-    shown.current = new Map();
-    sources.forEach(async (source, index) => {
-      const known = before.get(source.id) ?? new Set();
-      shown.current.set(source.id, known);
-      const loads = await Promise.allSettled(tilesToShow(inSight, source).map((tile) => source.load(tile)));
-      const count = known.size;
-      for (const load of loads) if (load.status === 'fulfilled' && load.value) known.add(load.value);
-      if (known.size > count) setRevision((last) => last + 1);
-
-      // Only the base is free to load ahead: overlays come over the network.
-      if (index > 0) return;
-      for (const tile of surroundings(inSight)) if (!signal.aborted) await source.load(tile);
-    });
+  const prepare = useEffectEvent(async (inSight: ChartView, signal: AbortSignal) => {
+    const files = await Promise.all(tilesToShow(inSight, base).map(base.load));
+    const count = shown.current.size;
+    for (const file of files) if (file) shown.current.add(file);
+    if (shown.current.size > count) setRevision((last) => last + 1);
+    for (const tile of surroundings(inSight)) if (!signal.aborted) await base.load(tile);
   });
 
-  const ids = sources.map(({ id }) => id).join();
   useEffect(() => {
     if (!view) return;
     const leaving = new AbortController();
-    prepare(view, leaving.signal);
+    void prepare(view, leaving.signal);
     return () => leaving.abort();
-  }, [ids, view]);
+  }, [base.version, view]);
 
   return revision;
 }

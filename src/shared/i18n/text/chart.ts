@@ -3,7 +3,7 @@ import { defineText } from '../define-text';
 export const chart = defineText({
   en: {
     label: 'Chart',
-    credit: '© OpenStreetMap · Not for navigation',
+    credit: '© OpenStreetMap',
     noCoast: 'The coastline did not load. Trying again…',
     noKey: {
       title: 'No chart in this version',
@@ -13,7 +13,7 @@ export const chart = defineText({
   },
   es: {
     label: 'Carta',
-    credit: '© OpenStreetMap · No válida para navegar',
+    credit: '© OpenStreetMap',
     noCoast: 'No se ha cargado la costa. Reintentando…',
     noKey: {
       title: 'Esta versión no tiene carta',
@@ -23,7 +23,7 @@ export const chart = defineText({
   },
   pt: {
     label: 'Carta',
-    credit: '© OpenStreetMap · Não usar para navegar',
+    credit: '© OpenStreetMap',
     noCoast: 'A linha de costa não carregou. A tentar de novo…',
     noKey: {
       title: 'Esta versão não tem carta',

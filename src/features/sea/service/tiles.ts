@@ -1,0 +1,33 @@
+import { CLOSEST_SEA_ZOOM, SEA_TILE_PIXELS, type SeaAccess, seaAccessSchema } from '@domain/sea-conditions';
+
+import type { TileSource } from '@/shared/chart';
+import { database } from '@/shared/database';
+import { server } from '@/shared/supabase/client';
+import type { CallOptions } from '@/shared/supabase/server';
+
+import { downloadTiles, type Wanted } from './download';
+import type { SavedFrame } from './saved-frame';
+import { createTileCache, folderOf, keyOf } from './tile-cache';
+import { openTile, tileFiles, tileUri } from './tile-files';
+
+export const tileCache = createTileCache(database, tileFiles);
+
+export function loadAccess(call: CallOptions): Promise<SeaAccess> {
+  return server.rpc('sea_access', {}, seaAccessSchema, call);
+}
+
+export function fetchTiles(wanted: Wanted, signal: AbortSignal): Promise<void> {
+  return downloadTiles(server, tileCache, wanted, signal);
+}
+
+/** The chart only reads what is on the phone, so it draws the same with or without signal. */
+export function overlayOf(frame: SavedFrame): TileSource {
+  return {
+    id: frame.layer,
+    version: frame.version,
+    maxZoom: CLOSEST_SEA_ZOOM,
+    tileSize: SEA_TILE_PIXELS,
+    folder: tileUri(folderOf(frame)),
+    load: (tile) => openTile(keyOf(frame, tile)),
+  };
+}

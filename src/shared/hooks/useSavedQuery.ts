@@ -28,15 +28,15 @@ export interface SavedQuery<Answer> {
   refetch: () => void;
 }
 
-function save(name: string, accountId: string, answer: unknown): void {
-  savedValues.write(accountId, name, { answer, at: Date.now() }).catch(warn(`${name} was not saved`));
+function save(name: string, accountId: string, answer: unknown): Promise<void> {
+  return savedValues.write(accountId, name, { answer, at: Date.now() }).catch(warn(`${name} was not saved`));
 }
 
 /** Shows and keeps an answer that came another way, as the reply to a change does. */
 export async function replaceAnswer(name: string, accountId: string, answer: unknown): Promise<void> {
   await queryClient.cancelQueries({ queryKey: [name, accountId] });
+  await save(name, accountId, answer);
   queryClient.setQueryData([name, accountId], answer);
-  save(name, accountId, answer);
 }
 
 /** A query whose last answer is kept in SQLite, so that it shows at once and without signal. */
@@ -52,7 +52,7 @@ export function useSavedQuery<Answer>({ name, schema, ask, ...timing }: Options<
     queryKey: [name, accountId],
     queryFn: async ({ signal }) => {
       const answer = await ask({ accountId, signal });
-      save(name, accountId, answer);
+      void save(name, accountId, answer);
       return answer;
     },
     enabled: accountId !== '',

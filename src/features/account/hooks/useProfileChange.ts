@@ -14,9 +14,9 @@ export function useProfileChange(): UseMutationResult<void, Error, ProfileChange
   const profile = useProfile().data;
   return useMutation({
     mutationFn: async (changes) => {
-      if (changes.language) showLanguage(changes.language);
       await queueProfileChanges(accountId, changes);
       if (profile) await replaceAnswer(PROFILE_QUERY, accountId, { ...profile, ...changes });
+      if (changes.language) showLanguage(changes.language);
     },
   });
 }

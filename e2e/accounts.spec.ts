@@ -126,7 +126,9 @@ test('a profile changed without signal is kept across a restart and sent later',
 
   await page.unrouteAll();
   await page.reload();
-  await expect.poll(() => profileOf(account.email)).toMatchObject({ vessel_name: 'Test boat', language: 'pt' });
+  await expect
+    .poll(() => profileOf(account.email))
+    .toMatchObject({ vessel_name: 'Test boat', language: 'pt' });
 
   const secondTab = await context.newPage();
   await secondTab.goto('/');

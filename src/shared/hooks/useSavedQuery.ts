@@ -28,8 +28,8 @@ export interface SavedQuery<Answer> {
   refetch: () => void;
 }
 
-function save(name: string, accountId: string, answer: unknown): Promise<void> {
-  return savedValues.write(accountId, name, { answer, at: Date.now() }).catch(warn(`${name} was not saved`));
+async function save(name: string, accountId: string, answer: unknown): Promise<void> {
+  await savedValues.write(accountId, name, { answer, at: Date.now() }).catch(warn(`${name} was not saved`));
 }
 
 /** Shows and keeps an answer that came another way, as the reply to a change does. */

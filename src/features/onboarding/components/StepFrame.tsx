@@ -1,9 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/shared/components/Text';
 import { palette, radius, space } from '@/shared/theme';
+
+/** On a shorter screen they would push the buttons out of view. */
+const ROOM_FOR_RIPPLES = 660;
 
 export interface StepProps {
   onDone: () => void;
@@ -18,11 +21,13 @@ interface Props {
 }
 
 export function StepFrame({ icon: Icon, title, paragraphs, children }: Props): ReactElement {
+  const { height, fontScale } = useWindowDimensions();
+  const ripple = height / fontScale >= ROOM_FOR_RIPPLES && styles.ring;
   return (
     <ScrollView contentContainerStyle={styles.step}>
       <View style={styles.picture}>
-        <View style={styles.ring}>
-          <View style={styles.ring}>
+        <View style={ripple}>
+          <View style={ripple}>
             <View style={[styles.ring, styles.core]}>
               <Icon size={52} strokeWidth={1.5} color={palette.cyan} />
             </View>

@@ -14,7 +14,7 @@ export const auth = defineText({
     forgot: 'Forgot your password?',
     code: {
       title: 'Check your email',
-      sentTo: 'We sent a 6-digit code to {{email}}.',
+      sentTo: 'We sent a code to {{email}}.',
       label: 'Code',
       confirm: 'Confirm',
       resend: 'Send a new code',
@@ -22,7 +22,7 @@ export const auth = defineText({
     },
     reset: {
       title: 'Reset password',
-      sentTo: 'If {{email}} has an account, we sent it a 6-digit code.',
+      sentTo: 'If {{email}} has an account, we sent it a code.',
       password: 'New password',
       confirm: 'Save and sign in',
     },
@@ -46,7 +46,7 @@ export const auth = defineText({
     forgot: '¿Olvidaste tu contraseña?',
     code: {
       title: 'Revisa tu correo',
-      sentTo: 'Hemos enviado un código de 6 cifras a {{email}}.',
+      sentTo: 'Hemos enviado un código a {{email}}.',
       label: 'Código',
       confirm: 'Confirmar',
       resend: 'Enviar otro código',
@@ -54,7 +54,7 @@ export const auth = defineText({
     },
     reset: {
       title: 'Restablecer contraseña',
-      sentTo: 'Si {{email}} tiene cuenta, le hemos enviado un código de 6 cifras.',
+      sentTo: 'Si {{email}} tiene cuenta, le hemos enviado un código.',
       password: 'Contraseña nueva',
       confirm: 'Guardar e iniciar sesión',
     },
@@ -79,7 +79,7 @@ export const auth = defineText({
     forgot: 'Esqueceu-se da palavra-passe?',
     code: {
       title: 'Veja o seu email',
-      sentTo: 'Enviámos um código de 6 algarismos para {{email}}.',
+      sentTo: 'Enviámos um código para {{email}}.',
       label: 'Código',
       confirm: 'Confirmar',
       resend: 'Enviar outro código',
@@ -87,7 +87,7 @@ export const auth = defineText({
     },
     reset: {
       title: 'Repor palavra-passe',
-      sentTo: 'Se {{email}} tiver conta, enviámos-lhe um código de 6 algarismos.',
+      sentTo: 'Se {{email}} tiver conta, enviámos-lhe um código.',
       password: 'Nova palavra-passe',
       confirm: 'Guardar e iniciar sessão',
     },

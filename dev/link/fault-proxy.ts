@@ -140,8 +140,11 @@ export async function startFaultProxy(options: FaultProxyOptions = {}): Promise<
         const reply = await deliver();
         return answer(response, reply, Math.floor(reply.body.length / 2));
       }
-      case 'duplicate':
-        return answer(response, (await Promise.all([deliver(), deliver()]))[1]);
+      case 'duplicate': {
+        const [, reply] = await Promise.all([deliver(), deliver()]);
+        exchange.serverStatus = reply.status;
+        return answer(response, reply);
+      }
       case 'late':
         await park(fault.delayMs);
         return answer(response, await deliver());

@@ -46,6 +46,7 @@ export interface Surroundings extends Omit<Connection, 'clock'> {
 
 export function startApp({ hardware, disk, trueClock, ...address }: Surroundings): AppProcess {
   const system = new EventEmitter();
+  const timers = new Set<() => void>();
   let alive = true;
 
   /** A dead process starts nothing, and hears the end of nothing. */
@@ -69,7 +70,11 @@ export function startApp({ hardware, disk, trueClock, ...address }: Surroundings
   // As on Android at its strictest: no timer fires in the background.
   const clock = createClock(
     () => trueClock.now() + hardware.clockSkewMs,
-    (delayMs, action) => trueClock.after(delayMs, () => alive && hardware.inForeground && action()),
+    (delayMs, action) => {
+      const callOff = trueClock.after(delayMs, () => alive && hardware.inForeground && action());
+      timers.add(callOff);
+      return () => void (timers.delete(callOff) && callOff());
+    },
   );
   system.on('foreground', (inForeground) => inForeground && clock.catchUp());
 
@@ -123,6 +128,7 @@ export function startApp({ hardware, disk, trueClock, ...address }: Surroundings
 
   function kill(): void {
     alive = false;
+    timers.forEach((callOff) => callOff());
     system.removeAllListeners();
   }
 

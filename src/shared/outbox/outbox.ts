@@ -7,13 +7,13 @@ import type { Clock } from '@/shared/device/clock';
 import { restoreAccount } from '@/shared/supabase/last-account';
 import type { Server } from '@/shared/supabase/server';
 import type { Session } from '@/shared/supabase/session';
-import { warn } from '@/shared/warn';
 
+import { type Backlog, createTally, NO_BACKLOG } from './backlog';
 import { AT_REST, createLane, type LaneStatus, type Parcel } from './lane';
 import { createLinkProbe } from './link-probe';
 import * as items from './routine-items';
 
-export interface OutboxState extends items.Backlog {
+export interface OutboxState extends Backlog {
   sos: LaneStatus;
 }
 
@@ -57,12 +57,13 @@ export interface OutboxSetup {
 }
 
 export function createOutbox({ clock, database, server, session, ...device }: OutboxSetup): Outbox {
-  const state = createStore<OutboxState>(() => ({ sos: AT_REST, waiting: {}, failed: [] }));
+  const state = createStore<OutboxState>(() => ({ sos: AT_REST, ...NO_BACKLOG }));
   const kinds = new Map<string, items.ItemKind<unknown>>();
   const accountId = (): string => session.state.getState().account?.id ?? '';
   let alerts = (): Parcel[] => [];
   let started: Promise<void> | undefined;
 
+  const tally = createTally(database, accountId, (backlog) => state.setState(backlog));
   const probe = createLinkProbe(clock, server, reconnect);
 
   // The alerts lane has two tracks, so that an SOS passes a report or a test that is failing.
@@ -82,21 +83,15 @@ export function createOutbox({ clock, database, server, session, ...device }: Ou
   const routine = createLane({
     clock,
     async next(_passed, share) {
-      await showBacklog();
+      await tally.ensure();
       return state.getState().sos.trying
         ? undefined
-        : items.oldestParcel(database, accountId(), kinds, share);
+        : items.oldestParcel({ database, kinds, tally }, accountId(), share);
     },
   });
 
-  async function showBacklog(): Promise<void> {
-    const owner = accountId();
-    const backlog = await items.readBacklog(database, owner);
-    if (owner === accountId()) state.setState(backlog);
-  }
-
   async function afterChange(): Promise<void> {
-    await showBacklog().catch(warn('Could not count what waits'));
+    await tally.recount();
     void routine.step();
   }
 
@@ -120,7 +115,7 @@ export function createOutbox({ clock, database, server, session, ...device }: Ou
     device.onReconnect(() => void reconnect());
     device.onForegroundChange((inForeground) => inForeground && void reconnect());
     session.state.subscribe(({ account }, before) => {
-      if (account?.id !== before.account?.id) state.setState({ waiting: {}, failed: [] });
+      if (account?.id !== before.account?.id) state.setState(NO_BACKLOG);
       void reconnect();
     });
     await restoreAccount(session, savedValuesIn(database));

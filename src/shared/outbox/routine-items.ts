@@ -6,6 +6,7 @@ import { parseJson } from '@/shared/parse-json';
 import type { CallOptions } from '@/shared/supabase/server';
 import { ServerError } from '@/shared/supabase/server-error';
 
+import type { Reason, Tally } from './backlog';
 import type { Parcel } from './lane';
 
 /** A kind of thing that a feature sends through the routine lane. Its request must be idempotent. */
@@ -18,21 +19,10 @@ export interface ItemKind<Payload> {
   send(payloads: Payload[], options: CallOptions): Promise<unknown>;
 }
 
-export interface Reason {
-  code: string;
-  limit: number | null;
-}
-
 export interface QueuedItem<Payload> {
   key: string | null;
   payload: Payload;
   refusal: Reason | null;
-}
-
-export interface Backlog {
-  waiting: Record<string, number | undefined>;
-  /** Refused items, grouped by kind and reason. */
-  failed: (Reason & { kind: string; count: number; queuedAt: number })[];
 }
 
 interface Row {
@@ -77,20 +67,6 @@ export async function listItems<Payload>(
   });
 }
 
-export async function readBacklog(sql: Sql, accountId: string): Promise<Backlog> {
-  const groups = await sql.all<{ kind: string; refusal: string | null; count: number; queuedAt: number }>(
-    `SELECT kind, refusal, count(*) AS count, min(queued_at) AS queuedAt
-     FROM outbox WHERE account_id = ? GROUP BY kind, refusal`,
-    [accountId],
-  );
-  return {
-    waiting: Object.fromEntries(
-      groups.filter(({ refusal }) => !refusal).map(({ kind, count }) => [kind, count]),
-    ),
-    failed: groups.flatMap(({ refusal, ...group }) => (refusal ? { ...group, ...JSON.parse(refusal) } : [])),
-  };
-}
-
 export function requeueFailed(sql: Sql, accountId: string, kind: string | null): Promise<void> {
   return sql.run(
     'UPDATE outbox SET refusal = NULL WHERE account_id = ? AND kind = coalesce(?, kind) AND refusal IS NOT NULL',
@@ -107,9 +83,8 @@ export function deleteFailed(sql: Sql, accountId: string, kind: string, key: str
 
 /** The account's oldest waiting item, with those of its kind that follow it, up to that share of a batch. */
 export async function oldestParcel(
-  database: Database,
+  { database, kinds, tally }: { database: Database; kinds: Map<string, ItemKind<unknown>>; tally: Tally },
   accountId: string,
-  kinds: Map<string, ItemKind<unknown>>,
   share: number,
 ): Promise<Parcel | undefined> {
   const oldest = (count: number): Promise<Row[]> =>
@@ -139,9 +114,15 @@ export async function oldestParcel(
     async send(limits) {
       if (payloads[0] === null) throw new ServerError('refused', 'invalid_request');
       await kind.send(payloads.slice(0, count), { ...limits, accountId });
-      await database.run(`DELETE FROM outbox WHERE ${THESE}`, [places]);
+      const removed = await database.all(`DELETE FROM outbox WHERE ${THESE} RETURNING place`, [places]);
+      tally.subtract(accountId, kind.name, removed.length);
     },
-    refuse: ({ code, limit }) =>
-      database.run(`UPDATE outbox SET refusal = ? WHERE ${THESE}`, [JSON.stringify({ code, limit }), places]),
+    async refuse({ code, limit }) {
+      await database.run(`UPDATE outbox SET refusal = ? WHERE ${THESE}`, [
+        JSON.stringify({ code, limit }),
+        places,
+      ]);
+      await tally.recount();
+    },
   };
 }

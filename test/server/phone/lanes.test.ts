@@ -113,6 +113,20 @@ describe('routine items', () => {
     expect(namesTaken(phone)).toEqual([['First'], ['Second'], ['Latest']]);
   });
 
+  test('replaced while their request is in flight still go, and are counted until then', async () => {
+    const { mariner, phone } = await atSea();
+    const queue = namesQueue(phone);
+    phone.link.add({ mode: 'late', delayMs: 5 * SECOND });
+    await queue.add(mariner.id, ['First'], { key: 'name' });
+    await phone.advance(SECOND);
+    await queue.add(mariner.id, ['Second'], { key: 'name' });
+    await phone.advance(4 * SECOND);
+    expect([namesTaken(phone), backlogOf(phone).waiting]).toEqual([[['First']], { names: 1 }]);
+
+    await phone.advance(5 * SECOND);
+    expect([namesTaken(phone), backlogOf(phone).waiting]).toEqual([[['First'], ['Second']], {}]);
+  });
+
   test('that are refused are marked, and the lane moves on', async () => {
     const { mariner, phone } = await atSea();
     await namesQueue(phone).add(mariner.id, ['Long'.repeat(100), 'Short']);

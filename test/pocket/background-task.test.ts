@@ -106,11 +106,14 @@ test('a run that brings only an error still ends the countdown', async () => {
   expect(phone.phase()).toBe('sent');
 });
 
-test('if the fixes stop once the phone is locked, the siren’s own reports end the countdown', async () => {
+test.each([
+  ['a report from the siren', () => phone.fakeAudio.reportStatus()],
+  ['a change of link', () => phone.setLink('wifi')],
+])('if the fixes stop once the phone is locked, %s ends the countdown', async (_what, wake) => {
   await phone.startSiren();
   await pressAndPocket(phone);
   phone.sleep(20);
-  phone.fakeAudio.reportStatus();
+  wake();
   await untilSent();
 
   expect(await phone.records()).toMatchObject([ANCHORAGE]);

@@ -112,7 +112,10 @@ export function createOutbox({ clock, database, server, session, ...device }: Ou
   }
 
   async function start(): Promise<void> {
-    device.onReconnect(() => void reconnect());
+    device.onReconnect(() => {
+      void reconnect();
+      clock.catchUp();
+    });
     device.onForegroundChange((inForeground) => inForeground && void reconnect());
     session.state.subscribe(({ account }, before) => {
       if (account?.id !== before.account?.id) state.setState(NO_BACKLOG);

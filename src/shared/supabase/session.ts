@@ -3,9 +3,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Keychain } from '@/shared/device/keychain';
 import { warn } from '@/shared/warn';
 
-import { toSignIn, withAuthService } from './auth-service';
-import { type Connection, LONGEST_TIMEOUT_MS } from './connection';
-import { isRefusal, ServerError, unreachable } from './server-error';
+import type { Connection } from './connection';
+import { refreshSignIn } from './refresh';
+import { ServerError, unreachable } from './server-error';
 import { type Account, readSignIn, type SignIn, writeSignIn } from './stored-sign-in';
 
 /** `lapsed`: the auth service ended the sign-in. The account, its queue and its SOS button stay. */
@@ -29,17 +29,6 @@ export interface Session {
 
 const EXPIRY_MARGIN_MS = 30_000;
 const KEYCHAIN_RETRY_MS = 2000;
-
-/** The auth service's words for a refresh token that will never work again. */
-const FINAL_REJECTIONS = [
-  'refresh_token_not_found',
-  'refresh_token_already_used',
-  'session_not_found',
-  'session_expired',
-  'user_not_found',
-  'user_banned',
-  'validation_failed',
-];
 
 function lapsed(account: Account): SignIn {
   return { account, refreshToken: null, access: null };
@@ -110,18 +99,10 @@ export function createSession(connection: Connection, keychain: Keychain): Sessi
     const shared =
       stored === old ? await readSignIn(keychain).catch(warn('The keychain is unavailable')) : null;
     const token = (shared?.account.id === old.account.id && shared.refreshToken) || ownToken;
-    const next = await withAuthService(
-      connection,
-      async (auth) =>
-        toSignIn((await auth.refreshSession({ refresh_token: token })).data.session, clock.now()),
-      { timeoutMs: LONGEST_TIMEOUT_MS, signal },
-    ).catch((error: unknown): SignIn => {
-      if (signIn !== old) return old;
-      if (!isRefusal(error)) throw error;
-      if (!FINAL_REJECTIONS.includes(error.code)) throw new ServerError('unreachable', 'server_trouble');
-      return lapsed(old.account);
+    const next = await refreshSignIn(connection, token, signal).catch((error: unknown) => {
+      if (signIn === old) throw error;
     });
-    if (signIn === old) await replace(next);
+    if (signIn === old) await replace(next ?? lapsed(old.account));
   }
 
   function liveSignIn(accountId: string | undefined): { held: SignIn; refreshToken: string } {

@@ -73,6 +73,25 @@ describe('an expired token', () => {
   });
 });
 
+test.each([
+  [1, 'sent', 'signed_in'],
+  [2, 'queued', 'lapsed'],
+])(
+  'told %i time(s) that its refresh token was used, as a race can make it, the SOS is %s',
+  async (times, ...outcome) => {
+    const { phone } = await withExpiredToken();
+    phone.link.add({
+      mode: 'status',
+      status: 400,
+      body: { error_code: 'refresh_token_already_used' },
+      times,
+    });
+    await sendSos(phone);
+
+    expect([phone.phase(), statusOf(phone)]).toEqual(outcome);
+  },
+);
+
 test('with the refresh token revoked, the SOS stays, and goes when the user signs in by code', async () => {
   const { mariner, phone } = await withExpiredToken();
   await mariner.client.auth.signOut({ scope: 'global' });

@@ -17,6 +17,12 @@ import { layOutChart, setMapsKey, tileFile } from '../../../test/jest/chart';
 import { SeaPanel, useSeaLayers } from '.';
 import { clearSavedSea, savedSeaBytes } from './service/storage';
 
+// The coast has its own tests, and is slow to draw under Jest.
+jest.mock('@/shared/chart/base/source', () => ({
+  baseFolder: () => 'coast',
+  loadBaseTile: async () => null,
+}));
+
 const AT_SEA = { lat: 30, lon: -40 };
 const PATIENT = { timeout: 30_000 };
 const hour = (hours) => new Date(2027, 0, 7, hours);

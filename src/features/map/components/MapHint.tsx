@@ -1,10 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/shared/components/Card';
 import { Text } from '@/shared/components/Text';
 import { floatingShadow, space, tones } from '@/shared/theme';
+
+/** On a lower screen the title stands alone, to leave some chart between it and a layer's card. */
+const ROOMY_HEIGHT = 640;
 
 interface Props {
   icon: LucideIcon;
@@ -15,14 +18,17 @@ interface Props {
 
 /** Something to put right before sailing, floating on the chart. */
 export function MapHint({ icon: Icon, title, message, onPress }: Props): ReactElement {
+  const { height } = useWindowDimensions();
   return (
     <Card onPress={onPress} style={styles.hint}>
       <Icon size={20} color={tones.warning.onSoft} />
       <View style={styles.words}>
         <Text variant="label">{title}</Text>
-        <Text variant="caption" color={tones.warning.onSoft}>
-          {message}
-        </Text>
+        {height >= ROOMY_HEIGHT && (
+          <Text variant="caption" color={tones.warning.onSoft}>
+            {message}
+          </Text>
+        )}
       </View>
     </Card>
   );

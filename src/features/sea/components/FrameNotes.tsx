@@ -11,29 +11,23 @@ import { space } from '@/shared/theme';
 
 import type { SeaLayers } from '../hooks/useSeaLayers';
 
-/** What the user must know before trusting the colours: how old they are, what is missing, and why. */
-export function FrameNotes({ coloured, colours, contours, paused }: SeaLayers): ReactElement {
+/** How old the colours are, what is missing, and why. */
+export function FrameNotes({ colours: { shown, cutOff, loading, error }, paused }: SeaLayers): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const explain = useExplain();
-  const { shown, cutOff, loading, error } = colours;
 
-  function gap(): string | null {
-    if (paused) return t('sea.paused');
+  function describeGap(): string | null {
     if (shown?.whole) return shown.coverage === 'all' ? null : t(`sea.coverage.${shown.coverage}`);
+    if (paused) return t('sea.paused');
     if (loading || !error) return null;
     return error instanceof ServerError && error.code === 'no_answer' ? t('sea.notSaved') : explain(error);
   }
-  const missing = gap();
-  const lacksDepth =
-    coloured !== 'depth' && contours && !contours.loading && (contours.shown?.coverage ?? 'none') === 'none';
+  const gap = describeGap();
 
   return (
     <View role="status" style={styles.notes}>
-      {(shown?.demo || contours?.shown?.demo) && <Badge solid tone="navy" label={t('sea.demo')} />}
-      {contours && <Badge tone="navy" label={t(lacksDepth ? 'sea.noDepth' : 'sea.depthCaution')} />}
-      {coloured === 'tide' && <Badge tone="navy" label={t('sea.datum')} />}
-      {missing !== null && <Badge tone="warning" label={missing} />}
+      {gap !== null && <Badge tone="warning" label={gap} />}
       {shown && cutOff && (
         <Badge
           solid
@@ -46,6 +40,4 @@ export function FrameNotes({ coloured, colours, contours, paused }: SeaLayers): 
   );
 }
 
-const styles = StyleSheet.create({
-  notes: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, pointerEvents: 'none' },
-});
+const styles = StyleSheet.create({ notes: { gap: space.xs, pointerEvents: 'none' } });

@@ -13,7 +13,7 @@ import { UpgradePrompt } from '@/shared/components/UpgradePrompt';
 import { useFormat } from '@/shared/i18n/useFormat';
 import { palette } from '@/shared/theme';
 
-import { usePointData } from '../hooks/usePointData';
+import { SAME_POINT_NM, usePointData } from '../hooks/usePointData';
 import { PointDays } from './PointDays';
 
 interface Props {
@@ -36,7 +36,11 @@ export function PointData({ position, children }: Props): ReactElement {
         <Notice
           icon={CloudOff}
           title={t('sea.dataFrom', { time: format.when(saved.fetchedAt) })}
-          message={t('sea.point.saved', { distance: format.miles(saved.milesAway) })}
+          message={
+            saved.milesAway < SAME_POINT_NM
+              ? t('sea.point.savedHere')
+              : t('sea.point.saved', { distance: format.miles(saved.milesAway) })
+          }
         />
       )}
       {!table && (error ? <Problem error={error} onRetry={retry} /> : <LoadingCards />)}

@@ -8,6 +8,7 @@ import { floatingShadow, PAGE_WIDTH, palette, radius, space } from '@/shared/the
 
 import type { SeaLayers } from '../hooks/useSeaLayers';
 import { useTimeNames } from '../hooks/useTimeNames';
+import { Cautions } from './Cautions';
 import { FrameNotes } from './FrameNotes';
 import { Legend } from './Legend';
 import { TimeControls } from './TimeControls';
@@ -35,7 +36,10 @@ export function SeaPanel({ sea }: { sea: SeaLayers }): ReactElement | null {
           </Text>
         </View>
         {timed && <TimeControls {...timeline} />}
-        <Legend layer={coloured} />
+        <View>
+          <Legend layer={coloured} />
+          <Cautions {...sea} />
+        </View>
         {colours.loading && (
           <ActivityIndicator aria-label={t('common.loading')} color={palette.navy} style={styles.spinner} />
         )}
@@ -55,8 +59,7 @@ const styles = StyleSheet.create({
   card: {
     gap: space.xs,
     paddingHorizontal: space.md,
-    paddingTop: space.sm,
-    paddingBottom: space.xs,
+    paddingVertical: 6,
     borderRadius: radius.card,
     backgroundColor: palette.white,
     ...floatingShadow,

@@ -1,6 +1,7 @@
 import type { LatLon } from '@domain/geo';
 import type { PointTable } from '@domain/sea-conditions';
 import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 
 import { useEntitlement } from '@/features/account';
 import { useAccountId } from '@/shared/hooks/useAccountId';
@@ -11,7 +12,9 @@ import { fetchPoint, nearestSavedPoint, type SavedPoint } from '../service/point
 import { SAVED_SEA } from './useFrame';
 
 /** The seabed changes too quickly for another point's depth to stand in from any further. */
-const SAME_DEPTH_NM = 0.1;
+export const SAME_POINT_NM = 0.1;
+/** How long the server has to answer before a saved table shows in the meantime. */
+const PATIENCE_MS = 1500;
 
 interface PointData {
   table: PointTable | undefined;
@@ -37,11 +40,17 @@ export function usePointData(position: LatLon): PointData {
     gcTime: 0,
   });
 
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), PATIENCE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   const retry = (): void => void refetch();
-  if (data || !saved) return { table: data, saved: null, error, retry };
+  if (data || !saved || !(error || slow)) return { table: data, saved: null, error, retry };
   const table = {
     ...saved.table,
-    depth: limits.depth && saved.milesAway < SAME_DEPTH_NM ? saved.table.depth : null,
+    depth: limits.depth && saved.milesAway < SAME_POINT_NM ? saved.table.depth : null,
     rows: saved.table.rows.filter(({ at }) => Date.parse(at) <= times[times.length - 1]),
   };
   return { table, saved, error, retry };

@@ -18,6 +18,7 @@ export interface SeaLink {
   error: Error | null;
   /** An alert waits to be sent, and has the link to itself. */
   paused: boolean;
+  mayDownload: boolean;
 }
 
 /** Watches for a new import, and for the loss of signal, while a layer is in sight. */
@@ -45,5 +46,11 @@ export function useSeaLink(watching: boolean, now: number): SeaLink {
     return onDisconnect(() => check());
   }, [polling]);
 
-  return { editions: data?.editions, live: !error && now - answeredAt < 2 * CHECK_MS, error, paused };
+  return {
+    editions: data?.editions,
+    live: !error && now - answeredAt < 2 * CHECK_MS,
+    error,
+    paused,
+    mayDownload: polling && data !== undefined,
+  };
 }

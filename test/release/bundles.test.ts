@@ -1,4 +1,5 @@
 import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
 
 import { beforeAll, describe, expect, test } from 'vitest';
 
@@ -7,6 +8,7 @@ import { PUSH_GATEWAY_SECRET, SWEEP_SECRET, TEST_PASSWORD } from '../../dev/stac
 import { packages } from '../../package-lock.json';
 import { PLATFORMS } from '../../tools/build/export-app';
 import { PROJECT_ROOT } from '../../tools/command-line';
+import { spawnExpo } from '../../tools/expo-cli';
 import { build, modulesIn, textsIn } from '../support/release';
 
 const RELEASE = join(PROJECT_ROOT, '.cache/export/release');
@@ -50,6 +52,14 @@ describe.each(PLATFORMS)('the %s bundle', (platform) => {
 
 test('no file of the release holds a secret, a test login or demo data', () => {
   expect(textsIn(RELEASE, [...Object.values(SECRETS), ...DEMO_TEXTS])).toEqual([]);
+});
+
+test('the configuration that a phone build embeds holds no secret', async () => {
+  const expo = spawnExpo(['config', '--type', 'public', '--json'], testSettings(), { env: SECRETS });
+  const embedded = await text(expo.stdout);
+
+  expect(JSON.parse(embedded).name).toBe('Vigiamar');
+  expect(Object.values(SECRETS).filter((secret) => embedded.includes(secret))).toEqual([]);
 });
 
 test("the console is in the web bundle, and in neither phone's", () => {

@@ -13,7 +13,7 @@ serve({
   async POST(request) {
     const alert = await readJson(request, alertRequestSchema);
     const { reply, deliveries_due } = await callAsUser<Accepted>(request, 'accept_alert', { request: alert });
-    if (deliveries_due) afterReply(deliverDue(reply.id));
+    if (deliveries_due) afterReply(() => deliverDue(reply.id));
     return reply;
   },
 });

@@ -8,7 +8,7 @@ serve({
     const shares = await ('resend' in wanted
       ? callAsUser<DriftShare[]>(request, 'resend_drift', { share_id: wanted.resend })
       : callAsUser<DriftShare[]>(request, 'share_drift', wanted));
-    afterReply(deliverDue(shares[0].drift_id));
+    afterReply(() => deliverDue(shares[0].drift_id));
     return shares;
   },
 });

@@ -25,7 +25,7 @@ serve({
     requireBearer(request, 'SWEEP_SECRET');
     const run = sweep();
     // The scheduler may hang up before a slow mail server answers.
-    afterReply(Promise.allSettled([run]));
+    afterReply(() => Promise.allSettled([run]));
     return run;
   },
 });

@@ -22,7 +22,7 @@ const WORDS: Record<Language, typeof en> = {
   es: {
     subject: (name) => `${name} te ha añadido como contacto de emergencia`,
     meaning: (who) =>
-      `${who} usa Vigiamar en la mar. Te avisaremos si envía un SOS, o si una salida que comparte contigo deja de dar señal.`,
+      `${who} usa Vigiamar en la mar. Te avisaremos si envía un SOS, o si una travesía que comparte contigo deja de dar señal.`,
     signUp:
       'Mientras no tengas cuenta, los avisos solo llegan por correo. Crea una con esta dirección para recibir una alarma en el móvil y ver su posición.',
     leave:
@@ -33,7 +33,7 @@ const WORDS: Record<Language, typeof en> = {
   pt: {
     subject: (name) => `Passou a ser contacto de emergência de ${name}`,
     meaning: (who) =>
-      `${who} usa a Vigiamar no mar. Receberá um aviso se enviar um SOS, ou se uma saída partilhada consigo deixar de dar sinal.`,
+      `${who} usa a Vigiamar no mar. Receberá um aviso se enviar um SOS, ou se uma viagem partilhada consigo deixar de dar sinal.`,
     signUp:
       'Enquanto não tiver conta, os avisos só chegam por email. Crie uma com este endereço para receber um alarme no telemóvel e ver a posição.',
     leave:

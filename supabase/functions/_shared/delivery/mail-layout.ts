@@ -61,7 +61,7 @@ export function rows(entries: [label: string, value: string | null | undefined][
   const lines = filled.map(
     ([label, value]) =>
       `<tr><td style="${CELL};padding-right:12px;white-space:nowrap;${MUTED}">${escapeHtml(label)}</td>` +
-      `<td style="${CELL};text-align:right;font-weight:600">${escapeHtml(value)}</td></tr>`,
+      `<td style="${CELL};text-align:right;font-weight:600">${escapeHtml(value).replace(' UTC)', '&nbsp;UTC)')}</td></tr>`,
   );
   return {
     text: filled.map(([label, value]) => `${label}: ${value}`).join('\n'),

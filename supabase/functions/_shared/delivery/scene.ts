@@ -39,7 +39,7 @@ function minutesSince(at: string): number {
 
 /** Where, when and on how much battery, in a recipient's language and time zone. */
 export interface SceneFormat {
-  /** `Thu 7 Jan, 06:42 (05:42 UTC)` */
+  /** `7 January at 06:42 (05:42 UTC)` */
   time(at: string): string;
   /** `3 hours ago` */
   ago(at: string): string;

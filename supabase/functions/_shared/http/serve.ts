@@ -34,9 +34,11 @@ export function serve(handlers: { GET?: Handler; POST?: Handler }): void {
   });
 }
 
-/** Lets work go on after the reply. Supabase's runtime would otherwise stop the worker under it. */
-export function afterReply(work: Promise<unknown>): void {
-  const finished = work.catch((error: unknown) => console.error(error));
+/** Starts work once the reply is on its way, and keeps Supabase's runtime from stopping the worker under it. */
+export function afterReply(work: () => Promise<unknown>): void {
+  const finished = new Promise((resume) => setTimeout(resume, 1))
+    .then(work)
+    .catch((error: unknown) => console.error(error));
   (globalThis as { EdgeRuntime?: { waitUntil(work: Promise<unknown>): void } }).EdgeRuntime?.waitUntil(
     finished,
   );

@@ -1,6 +1,6 @@
 import { statSync, truncateSync } from 'node:fs';
 
-import { afterAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeEach, expect, test, vi } from 'vitest';
 
 import { OFF_VIGO } from '../../dev/demo/waters';
 import { publishDemoSea } from '../../dev/sea/demo';
@@ -133,6 +133,19 @@ test('an import is unseen while it runs, and leaves nothing if it fails', async 
   );
   expect(seenMidway).toEqual([4]);
   expect(await everything()).toEqual(before);
+});
+
+test('an import outlives a dropped connection', async ({ onTestFinished }) => {
+  const realFetch = fetch;
+  let uploads = 0;
+  vi.stubGlobal('fetch', async (url, options) => {
+    if (String(url).includes('/grids/') && options.method === 'POST' && ++uploads === 1)
+      throw new TypeError('fetch failed');
+    return realFetch(url, options);
+  });
+  onTestFinished(() => vi.unstubAllGlobals());
+  await importWind(4);
+  expect([uploads, await windsAt([3])]).toEqual([2, [4]]);
 });
 
 test('prune drops what is old, replaced or abandoned, and keeps the rest', async () => {

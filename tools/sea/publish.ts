@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as pause } from 'node:timers/promises';
 
 import type { SupabaseClient } from '@supabase/supabase-js';
 import pMap from 'p-map';
@@ -21,6 +22,8 @@ import { landOfCell } from './coastline';
 import { removeGrids } from './remove';
 
 const UPLOADS_AT_ONCE = 8;
+/** An import makes thousands of requests, and should outlive a dropped connection. */
+const RETRY_PAUSES_MS = [200, 1000, 4000];
 
 const isoOrNull = (time: number | undefined): string | null =>
   time === undefined ? null : new Date(time).toISOString();
@@ -66,10 +69,16 @@ async function upload(
     cells.size + grids.flatMap((grid) => layoutsFor(grid).flatMap((layout) => chunksOf(grid, layout))).length;
   const started: Promise<unknown>[] = [];
   let done = 0;
+  const put = async (path: string, bytes: ArrayBuffer, tries = 0): Promise<unknown> => {
+    const reply = await bucket.upload(path, bytes, { contentType: 'application/octet-stream', upsert: true });
+    if (!reply.error || tries === RETRY_PAUSES_MS.length) return dataOf(reply, 'store the sea data');
+    await pause(RETRY_PAUSES_MS[tries]);
+    return put(path, bytes, tries + 1);
+  };
   const store = async ([path, bytes]: [string, ArrayBuffer]): Promise<void> => {
-    const reply = bucket.upload(path, bytes, { contentType: 'application/octet-stream', upsert: true });
-    started.push(reply);
-    dataOf(await reply, 'store the sea data');
+    const stored = put(path, bytes);
+    started.push(stored);
+    await stored;
     onProgress(++done / total);
   };
   try {

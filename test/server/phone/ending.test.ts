@@ -46,7 +46,7 @@ describe('"I’m safe"', () => {
     expect(await recordsOf(mariner)).toMatchObject([{ state: 'sent' }]);
     expect(phone.phase()).toBe('queued');
     phone.app.sos.imSafe();
-    await phone.advance(2 * MINUTE);
+    await phone.advance(2 * SECOND);
 
     await expectOneSos({ mariner, phone }, 'cancelled');
   });

@@ -156,9 +156,13 @@ describe('when SQLite refuses to write', () => {
   });
 });
 
-test('when SQLite hangs, the SOS still goes from the pocket', async () => {
+test('when SQLite hangs, the SOS still goes from the pocket, though a trip is stuck storing its fix', async () => {
   const { mariner, phone } = await atSea();
   vi.spyOn(phone.disk, 'run').mockReturnValue(new Promise(() => {}));
+  phone.app.backgroundLocation.join({
+    need: async () => null,
+    onFixes: () => phone.app.database.run('SELECT 1'),
+  });
   phone.app.sos.press();
   await phone.advance(SECOND);
   phone.setForeground(false);

@@ -1,7 +1,7 @@
 import { publishDemoSea } from '../dev/sea/demo';
 import { OPEN_WATER, publishFlatSea, removeFlatSeas } from '../test/support/flat-sea';
-import { button, callFunction, expect, serviceClient, test, text } from './support';
-import { closeSheet, drawn, expectDrawn, loseSignal, personOn, showLayer, tapTheSea } from './support/sea';
+import { ALONE, button, callFunction, createPersonOn, expect, serviceClient, test, text } from './support';
+import { closeSheet, drawn, expectDrawn, loseSignal, showLayer, tapTheSea } from './support/sea';
 
 const HOUR = 3_600_000;
 const HOURS = ['00:00', '03:00', '06:00', '09:00', '12:00', '15:00', '18:00', '21:00'];
@@ -25,10 +25,15 @@ test('check 8: after the trial the slider offers only today, and depth is locked
   openApp,
   t,
 }) => {
-  const { page, account } = await openApp({ as: await personOn('free', { time_zone: timeZone }), timeZone });
+  const { page, account } = await openApp({
+    as: await createPersonOn('free', { time_zone: timeZone }),
+    timeZone,
+  });
   await showLayer(page, t, 'wind');
   await slideTo(page, 0);
   await expect(shownTime(page)).toHaveText('Today 00:00');
+  await button(page, 'Play the forecast').click();
+  await expect(shownTime(page)).not.toHaveText('Today 00:00');
   await slideTo(page, 1);
   await expect(shownTime(page)).toHaveText('Today 21:00');
   await expectDrawn(page, 'wind');
@@ -45,7 +50,7 @@ test('check 8: after the trial the slider offers only today, and depth is locked
 });
 
 test('check 9: on Pro, a tap on the sea shows 3 days in 3-hour rows', async ({ openApp }) => {
-  const { page } = await openApp({ as: await personOn('pro', { time_zone: timeZone }), timeZone });
+  const { page } = await openApp({ as: await createPersonOn('pro', { time_zone: timeZone }), timeZone });
   await expect(page.getByTestId('chart-marker-own')).toBeInViewport();
   await tapTheSea(page);
 
@@ -107,29 +112,30 @@ test('check 12: with no signal a viewed layer still shows with its age, also aft
   expect(await drawn(page, 'current')).toBe('');
 });
 
-test('a new import replaces the tiles that were kept, and the map says where there is no data', async ({
-  openApp,
-  t,
-}) => {
-  await publishFlatSea({ wind: [0, -5] });
-  try {
-    const { page } = await openApp({ position: OPEN_WATER, timeZone });
-    await showLayer(page, t, 'wind');
-    await expectDrawn(page, 'wind');
-    await tapTheSea(page);
-    await expect(page.getByRole('row').nth(1).getByRole('cell')).toHaveText([
-      '10 · 000°',
-      ...Array(9).fill('–'),
-    ]);
-    const [before] = (await drawn(page, 'wind')).split(',');
+test(
+  'a new import replaces the tiles that were kept, and the map says where there is no data',
+  { tag: ALONE },
+  async ({ openApp, t }) => {
+    await publishFlatSea({ wind: [0, -5] });
+    try {
+      const { page } = await openApp({ position: OPEN_WATER, timeZone });
+      await showLayer(page, t, 'wind');
+      await expectDrawn(page, 'wind');
+      await tapTheSea(page);
+      await expect(page.getByRole('row').nth(1).getByRole('cell')).toHaveText([
+        '10 · 000°',
+        ...Array(9).fill('–'),
+      ]);
+      const [before] = (await drawn(page, 'wind')).split(',');
 
-    await publishFlatSea({ wind: [15, 0] });
-    await page.reload();
-    await expect.poll(async () => (await drawn(page, 'wind')) || before).not.toContain(before);
+      await publishFlatSea({ wind: [15, 0] });
+      await page.reload();
+      await expect.poll(async () => (await drawn(page, 'wind')) || before).not.toContain(before);
 
-    await showLayer(page, t, 'tide');
-    await expect(text(page, 'No data for this area and time')).toBeVisible();
-  } finally {
-    await removeFlatSeas();
-  }
-});
+      await showLayer(page, t, 'tide');
+      await expect(text(page, 'No data for this area and time')).toBeVisible();
+    } finally {
+      await removeFlatSeas();
+    }
+  },
+);

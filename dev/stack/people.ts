@@ -1,6 +1,7 @@
 // Accounts as the product knows them, set up through the calls that the app itself makes.
 import { randomUUID } from 'node:crypto';
 
+import type { Plan } from '@domain/entitlement';
 import type { ProfileChanges } from '@domain/profile';
 import type { PushToken } from '@domain/push';
 
@@ -20,6 +21,13 @@ export async function createPerson({ email, ...profile }: NewPerson = {}): Promi
   const person = await createAccount({ email, metadata: { display_name, language, time_zone } });
   await rpc(person, 'accept_disclaimer');
   if (Object.keys(changes).length > 0) await rpc(person, 'update_profile', { changes });
+  return person;
+}
+
+/** Someone whose trial is over. */
+export async function createPersonOn(plan: Plan, profile: NewPerson = {}): Promise<Account> {
+  const person = await createPerson(profile);
+  await sql(`update public.profiles set plan = $2, trial_ends_at = 'epoch' where id = $1`, [person.id, plan]);
   return person;
 }
 

@@ -1,6 +1,6 @@
 import { publishDemoSea } from '../../dev/sea/demo';
-import { button, capture, serviceClient, test, text } from '../support';
-import { closeSheet, expectDrawn, personOn, showLayer, tapTheSea } from '../support/sea';
+import { button, capture, createPersonOn, serviceClient, test, text } from '../support';
+import { closeSheet, expectDrawn, showLayer, tapTheSea } from '../support/sea';
 
 test.beforeAll(() => publishDemoSea(serviceClient()));
 
@@ -42,7 +42,7 @@ test('layers and point data', async ({ openApp, t }) => {
 
 test('the Free plan, where there is no data', async ({ openApp, t, language }) => {
   const { page, context } = await openApp({
-    as: await personOn('free', { language }),
+    as: await createPersonOn('free', { language }),
     position: { lat: -33, lon: -71.7 },
   });
   await showLayer(page, t, 'wave_height');

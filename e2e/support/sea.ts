@@ -1,17 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
-import { type Account, createPerson, type NewPerson, sql } from '../../dev/stack';
 import { button } from './controls';
 import type { Translate } from './words';
-
-export async function personOn(plan: string, profile: NewPerson = {}): Promise<Account> {
-  const person = await createPerson(profile);
-  await sql(`update profiles set plan = $2, trial_ends_at = now() - interval '1 day' where id = $1`, [
-    person.id,
-    plan,
-  ]);
-  return person;
-}
 
 export async function closeSheet(page: Page, t: Translate) {
   await button(page, t('common.close')).click();
@@ -37,10 +27,14 @@ export const drawn = (page: Page, layer: string) =>
         ),
       )
       .map((tile) => tile.toDataURL().slice(-40))
+      .sort()
       .join(),
   );
 
-export const expectDrawn = (page: Page, layer: string) => expect.poll(() => drawn(page, layer)).not.toBe('');
+export async function expectDrawn(page: Page, layer: string) {
+  await expect.poll(() => drawn(page, layer)).not.toBe('');
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+}
 
 /** No server, while the app itself can still be loaded, as on a phone. Gives the way to get the signal back. */
 export async function loseSignal(page: Page) {

@@ -1,8 +1,11 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 
+import { PLAN_LIMITS } from '@domain/entitlement';
 import { pointTableSchema, tileReplySchema } from '@domain/sea-conditions';
 
-import { callFunction, createPerson, rpc, sql } from '../../dev/stack';
+import { forecastTimes } from '@/features/sea/forecast-times';
+
+import { callFunction, createPersonOn, rpc } from '../../dev/stack';
 import { OPEN_WATER, publishFlatSea, removeFlatSeas } from '../support/flat-sea';
 import { locate, rangeOf, readPicture } from '../support/sea-tiles';
 
@@ -14,8 +17,9 @@ async function onPlan(plan) {
   // Far from their own midnight, whenever this runs.
   const hour = Math.floor(Date.now() / HOUR);
   const ahead = 12 - (hour % 24);
-  const person = await createPerson({ time_zone: `Etc/GMT${ahead > 0 ? '-' : '+'}${Math.abs(ahead)}` });
-  await sql(`update profiles set plan = $2, trial_ends_at = now() where id = $1`, [person.id, plan]);
+  const person = await createPersonOn(plan, {
+    time_zone: `Etc/GMT${ahead > 0 ? '-' : '+'}${Math.abs(ahead)}`,
+  });
   return { ...person, midnight: (hour - 12) * HOUR };
 }
 
@@ -50,6 +54,22 @@ test.each([
       depth ? { coverage: 'all' } : { status: 403, message: 'depth_not_in_plan' },
     );
   }
+});
+
+test("the slider's steps span the server's window, eight to a local day also when the clocks change", async () => {
+  const time_zone = 'America/Santiago';
+  vi.stubEnv('TZ', time_zone);
+  onTestFinished(() => vi.unstubAllEnvs());
+  const { from, until } = await rpc(await createPersonOn('pro', { time_zone }), 'sea_access');
+  const times = forecastTimes(PLAN_LIMITS.pro, Date.parse(from));
+  expect([times[0], times.at(-1) + 3 * HOUR]).toEqual([from, until].map(Date.parse));
+
+  // Chile's clocks skip midnight itself.
+  const hours = forecastTimes(PLAN_LIMITS.pro, Date.parse('2024-09-07T15:00Z')).map((time) =>
+    new Date(time).getHours(),
+  );
+  const later = [3, 6, 9, 12, 15, 18, 21];
+  expect(hours).toEqual([0, ...later, 1, ...later, 0, ...later]);
 });
 
 test('a request for no such tile or for too many times is refused', async () => {

@@ -2,20 +2,21 @@ import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 
 import WebSocket from 'ws';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore } from 'zustand/vanilla';
 
+import type { SosSetup } from '@/features/sos/service/setup';
 import { createSosService, type SosService } from '@/features/sos/service/sos-service';
-import { createDatabase, type Database } from '@/shared/database/database';
+import { createDatabase } from '@/shared/database/database';
 import type { Sql } from '@/shared/database/sql';
 import { type Clock, createClock } from '@/shared/device/clock';
 import type { Keychain } from '@/shared/device/keychain';
-import { type SharedLocation, shareLocation } from '@/shared/device/location-sharing';
-import { createOutbox, type Outbox } from '@/shared/outbox/outbox';
-import { type Auth, createAuth } from '@/shared/supabase/auth';
+import { shareLocation } from '@/shared/device/location-sharing';
+import { createOutbox } from '@/shared/outbox/outbox';
+import { createAuth } from '@/shared/supabase/auth';
 import type { Connection } from '@/shared/supabase/connection';
-import { createServer, type Server } from '@/shared/supabase/server';
-import { createSession, type Session } from '@/shared/supabase/session';
-import { NO_ALERTS, type SosState } from '@/store/useSosStore';
+import { createServer } from '@/shared/supabase/server';
+import { createSession } from '@/shared/supabase/session';
+import { NO_ALERTS } from '@/store/useSosStore';
 
 import { type Hardware, takeReading } from './hardware';
 
@@ -23,16 +24,11 @@ import { type Hardware, takeReading } from './hardware';
 Object.assign(globalThis, { WebSocket: globalThis.WebSocket ?? WebSocket });
 
 /** One run of the app: its real modules, on simulated hardware. */
-export interface AppProcess {
-  clock: Clock;
-  database: Database;
-  session: Session;
-  auth: Auth;
-  server: Server;
-  outbox: Outbox;
-  backgroundLocation: SharedLocation;
+export interface AppProcess extends Pick<
+  SosSetup,
+  'clock' | 'database' | 'session' | 'auth' | 'server' | 'outbox' | 'backgroundLocation' | 'store'
+> {
   sos: SosService;
-  store: StoreApi<SosState>;
   /** The system's side: `reconnect`, `foreground` (boolean) and `fixes` (DeviceFix[]). */
   system: EventEmitter;
   kill(): void;

@@ -27,6 +27,7 @@ export function PointDays({ rows }: Pick<PointTable, 'rows'>): ReactElement {
   const shown = withPast || ahead.length === 0 ? days : ahead;
   return (
     <>
+      <Text variant="caption">{t('sea.point.slide')}</Text>
       {shown.length < days.length && (
         <Button variant="link" label={t('sea.point.earlier')} onPress={() => setWithPast(true)} />
       )}

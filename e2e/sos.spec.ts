@@ -1,6 +1,7 @@
 import {
   ALONE,
   button,
+  clearTheSea,
   createOperator,
   createPerson,
   expect,
@@ -11,7 +12,6 @@ import {
   registerPhone,
   rpc,
   signInCode,
-  sql,
   test,
   text,
   waitForMail,
@@ -140,7 +140,7 @@ test(`an SOS with no signal reaches family, a vessel and the rescue team, whose 
   openConsole,
   t,
 }) => {
-  await sql('delete from alerts');
+  await clearTheSea();
   const southOfIt = { lat: 42.8, lon: -9.5 };
   const [fisher, family, vessel, desk] = await Promise.all([
     openApp({
@@ -148,7 +148,7 @@ test(`an SOS with no signal reaches family, a vessel and the rescue team, whose 
       batteryPct: 37,
       profile: { display_name: 'Lone fisher', vessel_name: 'Gaivota' },
     }),
-    openApp({ position: null }),
+    openApp(),
     openApp({ position: southOfIt }),
     openConsole({ profile: { display_name: 'Night operator' } }),
   ]);

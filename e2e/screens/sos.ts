@@ -1,6 +1,7 @@
 import {
   button,
   capture,
+  clearTheSea,
   createOperator,
   createPerson,
   expect,
@@ -27,7 +28,7 @@ import {
 const SPOT = { lat: 42.180667, lon: -9.0385 };
 const profile = { display_name: 'Demo mariner', vessel_name: 'Gaivota', phone: '+34600000001' };
 
-test.beforeEach(() => sql('delete from alerts; delete from trips'));
+test.beforeEach(() => clearTheSea());
 
 test('countdown and emergency', async ({ openApp, t }) => {
   const { page, context, account } = await openApp({ profile, position: SPOT });
@@ -84,6 +85,7 @@ test('countdown and emergency', async ({ openApp, t }) => {
 
 test('an emergency with no position', async ({ openApp, t }) => {
   const { page } = await openApp({ position: null, batteryPct: null });
+  await button(page, t('onboarding.later')).click();
   await sendSosNow(page, t);
   await expect(text(page, t('sos.told.noContacts'))).toBeVisible();
   await capture(page, 'no-position');

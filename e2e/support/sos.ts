@@ -50,6 +50,7 @@ export async function raiseFrom(account: Account, position: LatLon, changes = {}
 
 /** Hours pass on the phone with no new fix, and the auth service has ended its sign-in meanwhile. */
 export async function lapseSignIn(page: Page, { id }: Account) {
+  await expect(button(page, 'SOS')).toBeVisible();
   await sql('delete from auth.sessions where user_id = $1', [id]);
   await page.clock.setSystemTime(Date.now() + 3 * 3600_000);
 }

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
-import { space, tones, touch } from '@/shared/theme';
+import { palette, space, tones, touch } from '@/shared/theme';
 
 import type { Headline } from './StatusPage';
 import { Text } from './Text';
@@ -27,6 +27,7 @@ export function AlertBanners({ banners }: { banners: AlertBanner[] }): ReactElem
             style={({ pressed }) => [
               styles.banner,
               { backgroundColor },
+              index > 0 && styles.divided,
               index === banners.length - 1 && styles.last,
               pressed && styles.pressed,
             ]}
@@ -36,7 +37,7 @@ export function AlertBanners({ banners }: { banners: AlertBanner[] }): ReactElem
               <Text variant="strong" color={ink} maxFontSizeMultiplier={1.4}>
                 {title}
               </Text>
-              <Text variant="caption" color={ink} numberOfLines={2} maxFontSizeMultiplier={1.4}>
+              <Text variant="caption" color={ink} maxFontSizeMultiplier={1.4}>
                 {message}
               </Text>
             </View>
@@ -58,6 +59,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
+  divided: { borderTopWidth: 1, borderTopColor: palette.white },
   last: { paddingBottom: space.xl + space.xs },
   words: { flex: 1 },
   pressed: { opacity: 0.8 },

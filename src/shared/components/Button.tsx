@@ -1,6 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  ActivityIndicator,
+  Pressable,
+  type StyleProp,
+  StyleSheet,
+  type TextProps,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import { palette, radius, space, touch } from '@/shared/theme';
 
@@ -30,6 +38,7 @@ interface Props {
   busy?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
+  lettering?: Pick<TextProps, 'style' | 'maxFontSizeMultiplier'>;
 }
 
 export function Button({
@@ -43,6 +52,7 @@ export function Button({
   busy,
   disabled,
   style,
+  lettering,
 }: Props): ReactElement {
   const look = LOOKS[variant];
   const ink = color ?? look.ink;
@@ -67,7 +77,7 @@ export function Button({
         Icon && <Icon size={20} color={ink} style={styles.icon} />
       )}
       <View style={styles.words}>
-        <Text variant={large ? 'heading' : 'strong'} color={ink} centred={!detail}>
+        <Text variant={large ? 'heading' : 'strong'} color={ink} centred={!detail} {...lettering}>
           {label}
         </Text>
         {detail ? <Text color={ink}>{detail}</Text> : null}

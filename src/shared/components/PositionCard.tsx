@@ -28,7 +28,7 @@ export function PositionCard({ label, fix, footnote }: Props): ReactElement {
         )}
       </Text>
       {fix ? (
-        <Text variant="figure" selectable>
+        <Text variant="figure" selectable maxFontSizeMultiplier={1.2}>
           {`${formatLatitude(fix.lat)}\n${formatLongitude(fix.lon)}`}
         </Text>
       ) : (

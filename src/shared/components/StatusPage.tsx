@@ -50,18 +50,26 @@ export function StatusPage({ headline, action, prompt, onLeave, children }: Prop
     <View style={styles.page}>
       {focused && <StatusBar style={ink === palette.white ? 'light' : 'dark'} />}
       <View style={{ height: top, backgroundColor }} />
-      <ScrollView ref={scroll} bounces={false}>
+      <ScrollView ref={scroll} bounces={false} persistentScrollbar style={styles.scroll}>
         <View style={{ backgroundColor }}>
           <View style={[styles.column, styles.band]}>
             <View style={styles.tools}>
               <Icon size={30} color={ink} style={styles.mark} />
-              {action && <Button variant="link" {...action} color={ink} style={styles.action} />}
+              {action && (
+                <Button
+                  variant="link"
+                  {...action}
+                  color={ink}
+                  style={styles.action}
+                  lettering={{ maxFontSizeMultiplier: 1.2 }}
+                />
+              )}
               <IconButton icon={ChevronDown} label={t('common.back')} color={ink} onPress={onLeave} />
             </View>
-            <Text variant="title" aria-live="assertive" color={ink} maxFontSizeMultiplier={1.4}>
+            <Text variant="title" aria-live="assertive" color={ink} maxFontSizeMultiplier={1.25}>
               {title}
             </Text>
-            <Text variant="strong" color={ink}>
+            <Text variant="strong" color={ink} maxFontSizeMultiplier={1.5}>
               {message}
             </Text>
             {prompt ? <View style={styles.prompt}>{prompt}</View> : null}
@@ -76,6 +84,7 @@ export function StatusPage({ headline, action, prompt, onLeave, children }: Prop
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: palette.white },
+  scroll: { borderBottomWidth: 1, borderBottomColor: palette.line },
   column: { width: '100%', maxWidth: PAGE_WIDTH, alignSelf: 'center' },
   band: { gap: space.xs, paddingHorizontal: 20, paddingTop: space.xs, paddingBottom: space.lg },
   tools: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md, marginBottom: -space.sm },

@@ -6,16 +6,18 @@ import Phone from 'lucide-react-native/icons/phone';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CallButton, CentreCard, useCallAdvice } from '@/features/centres';
+import { CallButton, CentreCard } from '@/features/centres';
 import { Button } from '@/shared/components/Button';
 import { Notice } from '@/shared/components/Notice';
 import { StatusPage } from '@/shared/components/StatusPage';
 import { dial } from '@/shared/device/dialer';
 import { useSiren } from '@/shared/hooks/useSiren';
 import { useWording } from '@/shared/i18n/useWording';
+import { useOwnFix } from '@/store/usePositionStore';
 
 import { receivedHeadline } from '../headline';
 import { useOpenAlert } from '../hooks/useReceivedAlert';
+import { useWhomToCall } from '../hooks/useWhomToCall';
 import { useIsUnseen } from '../tellings';
 import { Whereabouts } from './Whereabouts';
 
@@ -31,11 +33,13 @@ export function IncomingAlert({ alert, unasked, stale }: Props): ReactElement {
   const wording = useWording();
   const { t } = wording;
   const navigation = useNavigation();
-  const advice = useCallAdvice(alert.fix);
+  const focused = useIsFocused();
+  const own = useOwnFix(focused);
+  const advice = useWhomToCall(alert.fix, alert.audience);
   const openAlert = useOpenAlert();
   const open = isOpen(alert.state);
   const alarming = useIsUnseen()(alert) && open;
-  useSiren(useIsFocused() && alarming);
+  useSiren(focused && alarming);
 
   const see = useEffectEvent(() => openAlert(alert));
   useEffect(() => {
@@ -61,7 +65,7 @@ export function IncomingAlert({ alert, unasked, stale }: Props): ReactElement {
         {(open || alert.audience === 'contact') && (
           <>
             {open && !test && <CallButton advice={advice} />}
-            <Whereabouts alert={alert} />
+            <Whereabouts alert={alert} own={own} />
             {(test || alert.state === 'closed') && <CallButton advice={advice} test={test} />}
             {alert.state !== 'cancelled' && <CentreCard advice={advice} test={test} />}
           </>

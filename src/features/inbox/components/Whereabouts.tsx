@@ -1,8 +1,8 @@
+import { isOpen } from '@domain/alert';
 import { distanceNm, trueBearing } from '@domain/geo';
 import type { ReceivedAlert } from '@domain/inbox';
 import { NEARBY_RANGE_NM } from '@domain/limits';
 import { formatBearing } from '@domain/notation';
-import { useIsFocused } from '@react-navigation/native';
 import Compass from 'lucide-react-native/icons/compass';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Ship from 'lucide-react-native/icons/ship';
@@ -13,18 +13,22 @@ import { StyleSheet, View } from 'react-native';
 import { Chart } from '@/shared/chart';
 import { Row } from '@/shared/components/Row';
 import { RowGroup } from '@/shared/components/RowGroup';
+import type { DeviceFix } from '@/shared/device/fix';
 import { useNow } from '@/shared/hooks/useNow';
 import { useWording } from '@/shared/i18n/useWording';
 import { radius } from '@/shared/theme';
-import { useOwnFix } from '@/store/usePositionStore';
 
 import { LastPosition } from './LastPosition';
 
 const MARKERS = { sos: 'incident', test: 'test', report: 'report' } as const;
 
-export function Whereabouts({ alert }: { alert: ReceivedAlert }): ReactElement {
+interface Props {
+  alert: ReceivedAlert;
+  own: DeviceFix | null;
+}
+
+export function Whereabouts({ alert, own }: Props): ReactElement {
   const { t, format } = useWording();
-  const own = useOwnFix(useIsFocused());
   const now = useNow();
   const { id, kind, fix, vessel_name: vessel, aboard, note } = alert;
   // Family far inland would shrink the coast to a dot.
@@ -39,7 +43,7 @@ export function Whereabouts({ alert }: { alert: ReceivedAlert }): ReactElement {
               interactive={false}
               accessibilityLabel={t('inbox.chart')}
               own={own}
-              markers={[{ id, kind: MARKERS[kind], position: fix }]}
+              markers={[{ id, kind: isOpen(alert.state) ? MARKERS[kind] : 'ended', position: fix }]}
               lines={near ? [{ id: 'bearing', kind: 'bearing', points: [own, fix] }] : []}
               fit={{ key: `${fix.at} ${near}`, points: near ? [own, fix] : [fix] }}
             />

@@ -1,9 +1,10 @@
 import type { PushData } from '@domain/push';
 import { useLinkTo, useNavigation } from '@react-navigation/native';
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 
 import { notifications } from '@/shared/device/notifications';
+import { navigator } from '@/shared/navigation/navigator';
 import { showOwnAlert } from '@/shared/navigation/show-own-alert';
 import { warn } from '@/shared/warn';
 import { useSessionStore } from '@/store/useSessionStore';
@@ -14,6 +15,8 @@ import { markNoticeOpened } from '../service/inbox';
 import { INBOX } from './useInbox';
 
 const TAPPED = 'tapped-push';
+
+const onNavigatorReady = (listener: () => void): (() => void) => navigator.addListener('ready', listener);
 
 /** The push that opened an alert. Over a poor link it may be all that is known of it. */
 export function useTappedPush(alertId: string): PushData | undefined {
@@ -26,6 +29,8 @@ export function usePushRouting(): void {
   const linkTo = useLinkTo();
   const queryClient = useQueryClient();
   const loaded = useSosStore((state) => state.loaded);
+  // The tap that starts the app is there before any link can be followed.
+  const ready = useSyncExternalStore(onNavigatorReady, navigator.isReady);
 
   const follow = useEffectEvent(async (push: PushData) => {
     const { user_id, audience, alert, path, notice_id } = push;
@@ -39,9 +44,9 @@ export function usePushRouting(): void {
   });
 
   useEffect(() => {
-    if (!loaded) return;
+    if (!loaded || !ready) return;
     return notifications.onTapped((push) => void follow(push).catch(warn('Could not open a notification')));
-  }, [loaded]);
+  }, [loaded, ready]);
 
   useEffect(
     () => notifications.onReceived(() => void queryClient.invalidateQueries({ queryKey: [INBOX] })),

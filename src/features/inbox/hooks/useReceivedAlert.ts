@@ -14,7 +14,7 @@ export function useReceivedAlert(id: string): SavedQuery<ReceivedAlert> {
   const inbox = useInbox();
   const held = inbox.data?.alerts.find((alert) => alert.id === id);
   const { data, error, dataUpdatedAt, refetch } = useQuery({
-    queryKey: [INBOX, id],
+    queryKey: [INBOX, 'alert', id],
     queryFn: ({ signal }) => fetchAlert(id, false, signal),
     enabled: !held,
     refetchInterval: POLL_MS,

@@ -29,6 +29,7 @@ export function Countdown({ kind, deadline }: Props): ReactElement {
   const left = Math.min(COUNTDOWN_MS, Math.max(0, deadline - useNow(100)));
   const seconds = Math.ceil(left / 1000);
   const colour = kind === 'sos' ? palette.red : palette.blue;
+  const lettering = { style: styles.letters, maxFontSizeMultiplier: 1.5 };
   useNoGoingBack();
   useEffect(() => haptics.tick(), [seconds]);
 
@@ -57,9 +58,16 @@ export function Countdown({ kind, deadline }: Props): ReactElement {
           label={t('sos.countdown.sendNow')}
           onPress={sos.sendNow}
           style={styles.send}
+          lettering={lettering}
         />
         <View style={styles.breath} />
-        <Button large variant="lightOutline" label={t('common.cancel')} onPress={sos.cancelCountdown} />
+        <Button
+          large
+          variant="lightOutline"
+          label={t('common.cancel')}
+          onPress={sos.cancelCountdown}
+          lettering={lettering}
+        />
       </ScrollView>
       <SosClearance onColour text={t(`sos.countdown.${kind}Note`)} />
     </SafeAreaView>
@@ -85,5 +93,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   breath: { flexGrow: 1, minHeight: space.lg, maxHeight: 40 },
+  letters: { fontSize: 22, lineHeight: 28 },
   send: { minHeight: 80 },
 });

@@ -79,6 +79,9 @@ export function Emergency({ alert, muted, onMute, onLeave }: Props): ReactElemen
           onPress={phase === 'closed' ? sos.stillNeedHelp : sos.press}
         />
       )}
+      {(phase === 'closed' || phase === 'cancelled') && (
+        <Button variant="outline" label={t('common.done')} onPress={() => sos.dismiss(alert.id)} />
+      )}
       <PositionCard
         label={t('sos.yourPosition')}
         fix={fix}
@@ -91,7 +94,6 @@ export function Emergency({ alert, muted, onMute, onLeave }: Props): ReactElemen
         <CentreCard advice={advice} />
         {live && <WithoutData fix={fix} number={advice.centre?.phone ?? advice.number} />}
       </View>
-      {status.data && <WhoWasTold status={status.data} />}
       {live && (
         <HoldButton
           label={t('sos.safe.hold')}
@@ -103,9 +105,8 @@ export function Emergency({ alert, muted, onMute, onLeave }: Props): ReactElemen
           onHeld={sos.imSafe}
         />
       )}
-      {(phase === 'closed' || phase === 'cancelled') && (
-        <Button variant="outline" label={t('common.done')} onPress={() => sos.dismiss(alert.id)} />
-      )}
+      {/* Last, so that rows which arrive move no button from under a finger. */}
+      {status.data && phase !== 'cancelling' && <WhoWasTold status={status.data} />}
     </StatusPage>
   );
 }

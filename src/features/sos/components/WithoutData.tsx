@@ -65,5 +65,5 @@ export function WithoutData({ fix, number }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  half: { flexGrow: 1, flexBasis: 130, paddingHorizontal: space.sm },
+  half: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: space.sm },
 });

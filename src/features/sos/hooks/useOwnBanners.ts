@@ -17,6 +17,6 @@ export function useOwnBanners(): AlertBanner[] {
   return ownAlerts(useSosStore()).map((alert) => ({
     ...headline(alert),
     id: alert.id,
-    onPress: () => navigation.dispatch(showOwnAlert(alert)),
+    onPress: () => navigation.dispatch(showOwnAlert(alert.kind === 'report' ? alert : { kind: alert.kind })),
   }));
 }

@@ -48,12 +48,13 @@ export function useTestChecks(test: OwnAlert): Check[] {
     return { title, verdict: 'passed', detail: t('testSos.server.answered', { duration }) };
   }
 
-  const phone = pushProblem
-    ? mendedBy(
-        { title: t('testSos.phone.name'), verdict: 'problem', detail: pushProblem.message },
-        pushProblem.remedy?.onPress,
-      )
-    : ownPushCheck(wording, status, arrived);
+  const phone =
+    pushProblem && (pushProblem.certain || !arrived)
+      ? mendedBy(
+          { title: t('testSos.phone.name'), verdict: 'problem', detail: pushProblem.message },
+          pushProblem.remedy?.onPress,
+        )
+      : ownPushCheck(wording, status, arrived);
 
   const deliveries: Check[] = status
     ? [

@@ -18,7 +18,8 @@ export function SosScreen({ navigation, route }: ScreenProps<'Sos'>): ReactEleme
   // Coming back to an emergency does not start the siren again.
   const [mutedId, setMutedId] = useState(emergency?.id);
   const muted = mutedId === emergency?.id;
-  useSiren(countdown !== null || (focused && emergency !== null && isLive(emergency) && !muted));
+  if (!focused && !muted) setMutedId(emergency?.id);
+  useSiren(countdown !== null || (emergency !== null && isLive(emergency) && !muted));
 
   const pushedId = route.params?.id;
   useEffect(() => {

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { formatPhone, regionHolds, whomToCall } from './call-advice.ts';
+import { formatPhone, fromAfar, regionHolds, whomToCall } from './call-advice.ts';
 import { BUNDLED_CENTRES } from './centres/bundled.ts';
 
 const at = (lat, lon) => whomToCall(BUNDLED_CENTRES, { lat, lon });
@@ -20,6 +20,16 @@ describe('whom to call', () => {
       inRegion: false,
       generalNumber: '112',
     });
+  });
+
+  test('from afar: the short number only in its own country, else a line that works', () => {
+    const [vigo, cadiz, callao] = [at(42.1, -9.3), at(36.4, -6.5), at(-12.1, -77.5)];
+    const unknown = whomToCall(BUNDLED_CENTRES, null);
+    expect(fromAfar(vigo, cadiz).number).toBe('900202202');
+    expect(fromAfar(vigo, callao).number).toBe('+34917559132');
+    expect(fromAfar(vigo, unknown).number).toBe('+34917559132');
+    expect(fromAfar(callao, vigo).number).toBe('900202202');
+    expect(fromAfar(callao, unknown).number).toBe('105');
   });
 
   test('with no position, or no international line at all: 112 and VHF 16', () => {

@@ -60,6 +60,13 @@ export function whomToCall(centres: readonly RescueCentre[], position: LatLon | 
   return advise(nearest(international, position), false);
 }
 
+/** For someone who calls about a distress elsewhere, where the short numbers may not be theirs. */
+export function fromAfar(there: CallAdvice, here: CallAdvice): CallAdvice {
+  if (here.inRegion && here.centre?.country === there.centre?.country) return there;
+  if (there.centre?.phone) return advise(there.centre, false);
+  return here.inRegion ? here : there;
+}
+
 /** Country codes have one digit for +1 and +7, two for those listed here, and otherwise three. */
 const COUNTRY_CODE = /^\+(?:[17]|2[07]|3[0-469]|4[013-9]|5[1-8]|6[0-6]|8[1246]|9[0-58]|\d{3})/;
 

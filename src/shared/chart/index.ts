@@ -1,6 +1,7 @@
 export { seasInView } from './base/seas';
 export { Chart } from './Chart';
 export { tilesInView } from './projection';
+export { TrackChart } from './TrackChart';
 export type {
   ChartArea,
   ChartHandle,

@@ -5,6 +5,7 @@ export const chart = defineText({
     label: 'Chart',
     credit: '© OpenStreetMap',
     noCoast: 'The coastline did not load. Trying again…',
+    track: { label: 'Chart of the track', whole: 'Show the whole track', end: 'Go to the last position' },
     noKey: {
       title: 'No chart in this version',
       message:
@@ -15,6 +16,7 @@ export const chart = defineText({
     label: 'Carta',
     credit: '© OpenStreetMap',
     noCoast: 'No se ha cargado la costa. Reintentando…',
+    track: { label: 'Carta del recorrido', whole: 'Ver todo el recorrido', end: 'Ir a la última posición' },
     noKey: {
       title: 'Esta versión no tiene carta',
       message:
@@ -25,6 +27,7 @@ export const chart = defineText({
     label: 'Carta',
     credit: '© OpenStreetMap',
     noCoast: 'A linha de costa não carregou. A tentar de novo…',
+    track: { label: 'Carta do percurso', whole: 'Ver todo o percurso', end: 'Ir para a última posição' },
     noKey: {
       title: 'Esta versão não tem carta',
       message:

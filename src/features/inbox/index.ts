@@ -1,8 +1,10 @@
 export { PushWarning } from './components/PushWarning';
-export { useInbox } from './hooks/useInbox';
+export { staleWords } from './headline';
+export { INBOX, useInbox, useServerNow } from './hooks/useInbox';
 export { useInboxWatch } from './hooks/useInboxWatch';
 export { useIncomingBanners } from './hooks/useIncomingBanners';
 export { usePushProblem } from './hooks/usePushProblem';
+export { useWhomToCall } from './hooks/useWhomToCall';
 export { IncomingAlertScreen } from './screens/IncomingAlertScreen';
 export { markNoticeOpened } from './service/inbox';
 export { forgetThisPhone } from './service/push-registration';

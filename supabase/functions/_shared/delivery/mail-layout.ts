@@ -8,7 +8,13 @@ export interface Block {
   html: string;
 }
 
-const TONES = { emergency: '#C81E1E', test: '#1668B8', good: '#157A58', plain: '#16263F' };
+const TONES = {
+  emergency: '#C81E1E',
+  warning: '#FFC247',
+  test: '#1668B8',
+  good: '#157A58',
+  plain: '#16263F',
+};
 export type Tone = keyof typeof TONES;
 export const MUTED = 'color:#55647A';
 export const CELL = 'padding:8px 0;border-bottom:1px solid #DCE3EC;vertical-align:top';
@@ -96,7 +102,7 @@ export function layOutMail({ language, tone, subject, blocks }: MailDraft): Mail
 <html lang="${language}"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1"><title>${escapeHtml(subject)}</title></head>
 <body style="margin:0;padding:16px;background:#FFFFFF">
 <div style="max-width:560px;margin:0 auto;color:#0C1424;font:16px/1.5 Inter,Helvetica,Arial,sans-serif;word-break:break-word">
-<div style="margin:0 0 16px;padding:20px;border-radius:16px;background:${TONES[tone]};color:#FFFFFF">
+<div style="margin:0 0 16px;padding:20px;border-radius:16px;background:${TONES[tone]};color:${tone === 'warning' ? '#0C1424' : '#FFFFFF'}">
 <div style="font-size:14px;font-weight:700">Vigiamar</div>
 <h1 style="margin:4px 0 0;font-size:24px;font-weight:800;line-height:1.2">${escapeHtml(subject)}</h1></div>
 ${parts.map(({ html }) => html).join('\n')}

@@ -2,7 +2,6 @@ import { NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { useProfileSync } from '@/features/account';
-import { useOnboarding, WelcomeScreen } from '@/features/onboarding';
 import { LaunchCover } from '@/shared/components/LaunchCover';
 import { navigator } from '@/shared/navigation/navigator';
 import { useSessionStore } from '@/store/useSessionStore';
@@ -13,20 +12,13 @@ import { phoneScreens } from './phone-screens';
 import { screenLayout } from './screen-layout';
 import { navigationTheme, Stack } from './stack';
 
-const launch = <Stack.Screen name="Launch" component={LaunchCover} />;
-
-const SCREENS = {
-  restoring: launch,
+const WITHOUT_ACCOUNT = {
+  restoring: <Stack.Screen name="Launch" component={LaunchCover} />,
   signed_out: authScreens,
-  reading: launch,
-  due: <Stack.Screen name="Welcome" component={WelcomeScreen} />,
-  done: phoneScreens,
 };
 
 export function PhoneNavigator(): ReactElement {
   const session = useSessionStore();
-  const onboarding = useOnboarding();
-  const stage = session.account ? onboarding.status : session.status;
   useProfileSync();
   return (
     <NavigationContainer
@@ -41,7 +33,7 @@ export function PhoneNavigator(): ReactElement {
         // A link still opens after the launch or the sign-in that it led to.
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
       >
-        {SCREENS[stage]}
+        {session.account ? phoneScreens : WITHOUT_ACCOUNT[session.status]}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -12,12 +12,18 @@ function OpenAlerts(): ReactElement {
   return <AlertBanners banners={[...useOwnBanners(), ...useIncomingBanners(), ...useDriftBanners()]} />;
 }
 
+export function Banners(): ReactElement {
+  return (
+    <ErrorBoundary fallback={null}>
+      <OpenAlerts />
+    </ErrorBoundary>
+  );
+}
+
 export function TabBar(props: BottomTabBarProps): ReactElement {
   return (
     <>
-      <ErrorBoundary fallback={null}>
-        <OpenAlerts />
-      </ErrorBoundary>
+      <Banners />
       <Dock {...props} centre={<SosButton />} />
     </>
   );

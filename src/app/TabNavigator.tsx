@@ -9,7 +9,6 @@ import { DriftsScreen } from '@/features/drift';
 import { MapScreen } from '@/features/map';
 import type { TabRoutes } from '@/shared/navigation/routes';
 
-import { AlertWatch } from './AlertWatch';
 import { screenLayout } from './screen-layout';
 import { TabBar } from './TabBar';
 
@@ -20,30 +19,27 @@ export function TabNavigator(): ReactElement {
   // The operator's corrections must arrive while there is signal, before any emergency.
   useRescueCentres();
   return (
-    <>
-      <AlertWatch />
-      <Tabs.Navigator
-        screenOptions={{ headerShown: false }}
-        screenLayout={screenLayout}
-        tabBar={(props) => <TabBar {...props} />}
-      >
-        <Tabs.Screen
-          name="Map"
-          component={MapScreen}
-          options={{
-            title: t('common.tabs.map'),
-            tabBarIcon: ({ color, size }) => <MapIcon color={color} size={size} />,
-          }}
-        />
-        <Tabs.Screen
-          name="Drifts"
-          component={DriftsScreen}
-          options={{
-            title: t('common.tabs.drift'),
-            tabBarIcon: ({ color, size }) => <Waves color={color} size={size} />,
-          }}
-        />
-      </Tabs.Navigator>
-    </>
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={screenLayout}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tabs.Screen
+        name="Map"
+        component={MapScreen}
+        options={{
+          title: t('common.tabs.map'),
+          tabBarIcon: ({ color, size }) => <MapIcon color={color} size={size} />,
+        }}
+      />
+      <Tabs.Screen
+        name="Drifts"
+        component={DriftsScreen}
+        options={{
+          title: t('common.tabs.drift'),
+          tabBarIcon: ({ color, size }) => <Waves color={color} size={size} />,
+        }}
+      />
+    </Tabs.Navigator>
   );
 }

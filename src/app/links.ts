@@ -14,7 +14,6 @@ export const links: LinkingOptions<Routes> = {
       Code: 'code',
       ResetPassword: 'reset-password',
       SignInAgain: 'sign-in-again',
-      Welcome: 'welcome',
       Tabs: { screens: { Map: '', Drifts: 'drifts' } },
       Settings: 'settings',
       OwnDetails: 'profile',

@@ -5,13 +5,13 @@ import { IncomingAlertScreen } from '@/features/inbox';
 import { OwnDetailsScreen, SettingsScreen } from '@/features/settings';
 import { MaydayScreen, ReportDangerScreen, ReportScreen, SosScreen, TestSosScreen } from '@/features/sos';
 
+import { Home } from './Home';
 import { Stack } from './stack';
-import { TabNavigator } from './TabNavigator';
 
 /** Everything that a signed-in user can reach. */
 export const phoneScreens = (
   <>
-    <Stack.Screen name="Tabs" component={TabNavigator} />
+    <Stack.Screen name="Tabs" component={Home} />
     <Stack.Screen name="Sos" component={SosScreen} options={{ animation: 'none' }} />
     <Stack.Screen name="Mayday" component={MaydayScreen} />
     <Stack.Screen name="TestSos" component={TestSosScreen} />

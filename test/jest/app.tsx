@@ -34,17 +34,22 @@ export async function press(name: string | RegExp, nth?: number) {
   await pass();
 }
 
-/** Leaves the phone as a new account's earlier visit would, and gives the account's id. */
-export async function signInEarlier(profile = {}) {
+/** Takes the auth service's tokens, and then loses the signal. */
+export async function signInAsSomeoneNew() {
   const account = { id: randomUUID(), email: 'mariner@example.org' };
-  const now = new Date().toISOString();
-  queryClient.clear();
   await session.replace({
     account,
     refreshToken: 'refresh',
     access: { token: 'access', expiresAt: Date.now() + 86_400_000 },
   });
-  await markOnboarded(account.id);
+  return account;
+}
+
+/** Leaves the phone as an account's first sign-in on it would, and gives the account's id. */
+export async function signInFirstTime(profile = {}) {
+  const now = new Date().toISOString();
+  queryClient.clear();
+  const account = await signInAsSomeoneNew();
   await replaceAnswer('profile', account.id, {
     ...account,
     display_name: 'Test mariner',
@@ -61,6 +66,13 @@ export async function signInEarlier(profile = {}) {
     ...profile,
   });
   return account.id;
+}
+
+/** The same, with onboarding done. */
+export async function signInEarlier(profile = {}) {
+  const accountId = await signInFirstTime(profile);
+  await markOnboarded(accountId);
+  return accountId;
 }
 
 export async function launchApp() {

@@ -13,7 +13,6 @@ export type Routes = {
   Code: { email: string; purpose: 'sign_up' | 'sign_in' };
   ResetPassword: { email: string };
   SignInAgain: undefined;
-  Welcome: undefined;
   Settings: undefined;
   OwnDetails: undefined;
   Contacts: undefined;

@@ -3,11 +3,15 @@ import { useNavigation, useNavigationState } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import type { Routes } from '@/shared/navigation/routes';
-import { useSosStore } from '@/store/useSosStore';
+import { isLive } from '@/store/own-alert';
+import { type SosState, useSosStore } from '@/store/useSosStore';
 
-import { hasOwnTrouble } from '../own-trouble';
 import { useIsUnseen } from '../tellings';
 import { useInbox } from './useInbox';
+
+function hasOwnTrouble({ countdown, emergency }: SosState): boolean {
+  return countdown !== null || (emergency !== null && isLive(emergency));
+}
 
 /** Brings each open alert that nobody has seen to the front, one at a time and real ones first. */
 export function useAlertTakeover(): void {

@@ -10,7 +10,6 @@ import { warn } from '@/shared/warn';
 import { useSessionStore } from '@/store/useSessionStore';
 import { useSosStore } from '@/store/useSosStore';
 
-import { hasOwnTrouble } from '../own-trouble';
 import { markNoticeOpened } from '../service/inbox';
 import { INBOX } from './useInbox';
 
@@ -34,9 +33,9 @@ export function usePushRouting(): void {
 
   const follow = useEffectEvent(async (push: PushData) => {
     const { user_id, audience, alert, path, notice_id } = push;
-    const own = useSosStore.getState();
+    const { countdown } = useSosStore.getState();
     if (user_id !== useSessionStore.getState().account?.id) return;
-    if (hasOwnTrouble(own)) return navigation.dispatch(showOwnAlert({ kind: own.countdown?.kind ?? 'sos' }));
+    if (countdown) return navigation.dispatch(showOwnAlert({ kind: countdown.kind }));
     if (alert) queryClient.setQueryData([TAPPED, alert.id], push);
     if (alert && audience === 'mariner') navigation.dispatch(showOwnAlert(alert));
     else linkTo(path);

@@ -1,6 +1,7 @@
 import type { ReceivedAlert } from '@domain/inbox';
 import { useMutation, useQuery } from '@tanstack/react-query';
 
+import { useProfile } from '@/features/account';
 import type { SavedQuery } from '@/shared/hooks/useSavedQuery';
 import { POLL_MS } from '@/shared/query';
 import { ServerError } from '@/shared/supabase/server-error';
@@ -13,10 +14,12 @@ import { INBOX, useInbox } from './useInbox';
 export function useReceivedAlert(id: string): SavedQuery<ReceivedAlert> {
   const inbox = useInbox();
   const held = inbox.data?.alerts.find((alert) => alert.id === id);
+  // Loading the profile is what makes a contact of someone who has just signed up from an SOS mail.
+  const profile = useProfile();
   const { data, error, dataUpdatedAt, refetch } = useQuery({
     queryKey: [INBOX, 'alert', id],
     queryFn: ({ signal }) => fetchAlert(id, false, signal),
-    enabled: !held,
+    enabled: !held && (profile.data !== undefined || profile.error !== null),
     refetchInterval: POLL_MS,
     gcTime: 0,
   });

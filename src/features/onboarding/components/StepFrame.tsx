@@ -48,7 +48,7 @@ export function StepFrame({ icon: Icon, title, paragraphs, children }: Props): R
 }
 
 const styles = StyleSheet.create({
-  step: { flexGrow: 1, gap: space.md, padding: space.xl },
+  step: { flexGrow: 1, gap: space.md, padding: space.xl, paddingTop: 0 },
   picture: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   ring: { padding: 18, borderRadius: radius.pill, borderWidth: 1, borderColor: `${palette.cyan}33` },
   core: { backgroundColor: palette.navy },

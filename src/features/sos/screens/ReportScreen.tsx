@@ -7,7 +7,8 @@ import { ReportStatus } from '../components/ReportStatus';
 
 export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): ReactElement | null {
   const report = useSosStore(({ reports }) => reports.find(({ id }) => id === route.params.id));
-  const gone = !report;
+  const loaded = useSosStore((state) => state.loaded);
+  const gone = loaded && !report;
   useEffect(() => {
     if (gone) navigation.goBack();
   }, [gone, navigation]);

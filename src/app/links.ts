@@ -18,6 +18,7 @@ export const links: LinkingOptions<Routes> = {
       Settings: 'settings',
       OwnDetails: 'profile',
       Contacts: 'contacts',
+      Plans: 'plans',
       Sos: 'sos',
       Mayday: 'mayday',
       TestSos: 'test-sos',

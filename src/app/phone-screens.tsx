@@ -2,6 +2,7 @@ import { SignInAgainScreen } from '@/features/auth';
 import { ContactsScreen } from '@/features/contacts';
 import { DriftScreen, NewDriftScreen } from '@/features/drift';
 import { IncomingAlertScreen } from '@/features/inbox';
+import { PlansScreen } from '@/features/plans';
 import { OwnDetailsScreen, SettingsScreen } from '@/features/settings';
 import { MaydayScreen, ReportDangerScreen, ReportScreen, SosScreen, TestSosScreen } from '@/features/sos';
 
@@ -23,6 +24,7 @@ export const phoneScreens = (
     <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="OwnDetails" component={OwnDetailsScreen} />
     <Stack.Screen name="Contacts" component={ContactsScreen} />
+    <Stack.Screen name="Plans" component={PlansScreen} />
     <Stack.Screen name="SignInAgain" component={SignInAgainScreen} />
   </>
 );

@@ -1,5 +1,5 @@
 export { useEntitlement } from './hooks/useEntitlement';
-export { useProfile } from './hooks/useProfile';
+export { PROFILE_QUERY, useProfile } from './hooks/useProfile';
 export { useProfileChange } from './hooks/useProfileChange';
 export { useProfileSync } from './hooks/useProfileSync';
 export { useServerProfile } from './hooks/useServerProfile';

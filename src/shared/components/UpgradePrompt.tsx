@@ -1,5 +1,8 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { navigator } from '@/shared/navigation/navigator';
 
 import { Notice } from './Notice';
 
@@ -9,5 +12,7 @@ interface Props {
 }
 
 export function UpgradePrompt({ message }: Props): ReactElement {
-  return <Notice tone="navy" icon={Lock} message={message} />;
+  const { t } = useTranslation();
+  const action = { label: t('plans.see'), onPress: (): void => navigator.navigate('Plans') };
+  return <Notice tone="navy" icon={Lock} message={message} action={action} />;
 }

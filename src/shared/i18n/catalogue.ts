@@ -13,6 +13,7 @@ export { inbox } from './text/inbox';
 export { map } from './text/map';
 export { mayday } from './text/mayday';
 export { onboarding } from './text/onboarding';
+export { plans } from './text/plans';
 export { pocket } from './text/pocket';
 export { progress } from './text/progress';
 export { report } from './text/report';

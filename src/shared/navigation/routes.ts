@@ -16,6 +16,7 @@ export type Routes = {
   Settings: undefined;
   OwnDetails: undefined;
   Contacts: undefined;
+  Plans: undefined;
   /** With the id of the alert that a push named. */
   Sos: { id?: string } | undefined;
   Mayday: undefined;

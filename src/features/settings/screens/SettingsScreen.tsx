@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useProfile, useProfileChange } from '@/features/account';
 import { LapsedNotice } from '@/features/auth';
 import { PushWarning } from '@/features/inbox';
+import { PlanRow } from '@/features/plans';
 import { SavedSeaRow } from '@/features/sea';
 import { LanguageChips } from '@/shared/components/LanguageChips';
 import { Page } from '@/shared/components/Page';
@@ -34,6 +35,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           detail={line(profile?.display_name, profile?.email)}
           onPress={() => navigation.navigate('OwnDetails')}
         />
+        <PlanRow />
       </RowGroup>
       <RowGroup title={t('settings.safety')}>
         <Row

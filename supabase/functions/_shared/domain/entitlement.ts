@@ -55,10 +55,13 @@ export interface PlanStanding {
   trial_ends_at: string;
 }
 
+export function paidPlanAt({ plan, plan_expires_at }: PlanStanding, now: number): Plan | null {
+  return plan !== 'free' && (plan_expires_at === null || now < Date.parse(plan_expires_at)) ? plan : null;
+}
+
 /** The paid plan while it is active, else Pro during the trial, else Free. */
-export function entitlementAt({ plan, plan_expires_at, trial_ends_at }: PlanStanding, now: number): Plan {
-  if (plan !== 'free' && (plan_expires_at === null || now < Date.parse(plan_expires_at))) return plan;
-  return now < Date.parse(trial_ends_at) ? 'pro' : 'free';
+export function entitlementAt(standing: PlanStanding, now: number): Plan {
+  return paidPlanAt(standing, now) ?? (now < Date.parse(standing.trial_ends_at) ? 'pro' : 'free');
 }
 
 /** A day that has begun counts, so a new account has all 14, also on a phone whose clock is behind. */

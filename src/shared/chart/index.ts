@@ -1,5 +1,7 @@
 export { seasInView } from './base/seas';
 export { Chart } from './Chart';
+export { markersInSight } from './markers-in-sight';
+export { PositionPicker } from './PositionPicker';
 export { tilesInView } from './projection';
 export { TrackChart } from './TrackChart';
 export type {

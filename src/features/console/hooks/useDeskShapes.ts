@@ -2,9 +2,8 @@ import { isOpen } from '@domain/alert';
 import type { Incident } from '@domain/console';
 
 import { useDriftShapes } from '@/features/drift';
-import type { ChartMarker, ChartProps, ChartView } from '@/shared/chart';
+import { type ChartMarker, type ChartProps, type ChartView, markersInSight } from '@/shared/chart';
 
-import { markersInSight } from '../service/markers-in-sight';
 import { deskActions, useDesk } from './useDesk';
 import { useIncident } from './useIncident';
 import { useIncidentWords } from './useIncidentWords';

@@ -5,6 +5,8 @@ export const coordinates = defineText({
     label: 'Position',
     example: 'For example 42 10.84 N 9 2.31 W, or 42.1807, -9.0385',
     readAs: 'Read as {{position}}',
+    tapChart: 'Tap the chart, or type the position.',
+    useOwn: 'Use my position',
     problems: {
       empty: 'Enter a position, such as 42 10.84 N 9 2.31 W.',
       unreadable: 'This cannot be read as a position. Write it like 42 10.84 N 9 2.31 W.',
@@ -23,6 +25,8 @@ export const coordinates = defineText({
     label: 'Posición',
     example: 'Por ejemplo 42 10,84 N 9 2,31 O, o 42.1807, -9.0385',
     readAs: 'Se lee {{position}}',
+    tapChart: 'Toca la carta o escribe la posición.',
+    useOwn: 'Usar mi posición',
     problems: {
       empty: 'Escribe una posición, como 42 10,84 N 9 2,31 O.',
       unreadable: 'No se puede leer como posición. Escríbela así: 42 10,84 N 9 2,31 O.',
@@ -41,6 +45,8 @@ export const coordinates = defineText({
     label: 'Posição',
     example: 'Por exemplo 42 10,84 N 9 2,31 O, ou 42.1807, -9.0385',
     readAs: 'Lê-se {{position}}',
+    tapChart: 'Toque na carta ou escreva a posição.',
+    useOwn: 'Usar a minha posição',
     problems: {
       empty: 'Escreva uma posição, como 42 10,84 N 9 2,31 O.',
       unreadable: 'Não é possível ler isto como posição. Escreva-a assim: 42 10,84 N 9 2,31 O.',

@@ -24,9 +24,7 @@ export const drift = defineText({
     form: {
       title: 'New drift',
       chart: 'Chart. Tap it to choose the start point.',
-      tapChart: 'Tap the chart, or type the position.',
       start: 'Start point',
-      useOwn: 'Use my position',
       startAt: 'Start time',
       object: 'What is adrift',
       hours: 'Duration in hours',
@@ -76,9 +74,7 @@ export const drift = defineText({
     form: {
       title: 'Nueva deriva',
       chart: 'Carta. Tócala para elegir el punto de inicio.',
-      tapChart: 'Toca la carta o escribe la posición.',
       start: 'Punto de inicio',
-      useOwn: 'Usar mi posición',
       startAt: 'Hora de inicio',
       object: 'Qué va a la deriva',
       hours: 'Duración en horas',
@@ -128,9 +124,7 @@ export const drift = defineText({
     form: {
       title: 'Nova deriva',
       chart: 'Carta. Toque para escolher o ponto de início.',
-      tapChart: 'Toque na carta ou escreva a posição.',
       start: 'Ponto de início',
-      useOwn: 'Usar a minha posição',
       startAt: 'Hora de início',
       object: 'O que está à deriva',
       hours: 'Duração em horas',

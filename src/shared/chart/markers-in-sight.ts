@@ -1,13 +1,15 @@
 import { unroll, worldX, worldY } from '@domain/mercator';
 
-import type { ChartMarker, ChartView } from '@/shared/chart';
+import type { ChartMarker, ChartView } from './types';
 
-/** A tile is 256 points wide, so these squares are 16: one marker all but covers another in the same one. */
-const SQUARES_A_TILE = 16;
+const TILE_POINTS = 256;
 
-/** Leaves out the markers beyond the view, and those that an earlier one covers. */
-export function markersInSight(markers: ChartMarker[], view: ChartView): ChartMarker[] {
-  const squares = SQUARES_A_TILE * 2 ** view.zoom;
+/**
+ * Leaves out the markers beyond the view, and all but the first in each square of `spacing` points. By default
+ * those are the ones that it all but covers.
+ */
+export function markersInSight(markers: ChartMarker[], view: ChartView, spacing = 16): ChartMarker[] {
+  const squares = (TILE_POINTS / spacing) * 2 ** view.zoom;
   const taken = new Set<string>();
   return markers.filter(({ position }) => {
     const [{ lat, lon }] = unroll([position], (view.west + view.east) / 2);

@@ -5,7 +5,7 @@ import { parse, type PathCommand } from 'opentype.js';
 const FONT = '@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf';
 const UNITS = 100;
 const ASCII = String.fromCharCode(...Array.from({ length: 95 }, (_, at) => 32 + at));
-const CHARACTERS = `${ASCII.replace(/[^\w .,:/+?-]|_/g, '')}áàâãçéêíñóôõúÁÉ°′·©`;
+const CHARACTERS = `${ASCII.replace(/[^\w .,:/+?()-]/g, '')}áàâãçéêíñóôõúÁÉ°′·©`;
 const CURVE_STEPS = [1 / 3, 2 / 3, 1];
 
 /** A TrueType outline, whose curves are all quadratic, as straight pieces. */

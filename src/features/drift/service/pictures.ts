@@ -1,8 +1,8 @@
 import type { DriftRun } from '@domain/drift';
 import { courseSpan, HOUR_MS } from '@domain/drift-course';
 import { drawBackdrop } from '@domain/picture/backdrop';
-import { drawDrift } from '@domain/picture/drift-picture';
-import { frameDrift, STILL_PIXELS_PER_POINT } from '@domain/picture/frame';
+import { drawDrift, drawFootnotes, FOOTNOTE_HEIGHT, footnotes } from '@domain/picture/drift-picture';
+import { frameDrift, PICTURE, STILL_PIXELS_PER_POINT } from '@domain/picture/frame';
 import type { Raster } from '@domain/picture/raster';
 import type { ReaderFormat } from '@domain/reader-format';
 import { strFromU8 } from 'fflate';
@@ -16,11 +16,11 @@ const STEP_MS = 200;
 const LAST_FRAME_MS = 3000;
 
 /** From the chart's bundled coast, so that it needs no signal. */
-async function backdropOf(drift: DriftRun, pixelsPerPoint: number): Promise<Raster> {
+async function backdropOf(drift: DriftRun, pixelsPerPoint: number, height?: number): Promise<Raster> {
   const frame = frameDrift(drift);
   const pieces = await seasInView(frame.box);
   await letTheScreenRun();
-  return drawBackdrop(frame, { encloses: 'sea', pieces }, pixelsPerPoint);
+  return drawBackdrop(frame, { encloses: 'sea', pieces }, pixelsPerPoint, height);
 }
 
 function letTheScreenRun(): Promise<void> {
@@ -44,10 +44,17 @@ export async function driftGif(
   const stride = Math.ceil((to - from) / HOUR_MS / MOST_GIF_STEPS) * HOUR_MS;
   const times = Array.from({ length: Math.ceil((to - from) / stride) }, (_, step) => from + step * stride);
   const frames = [...times, to, undefined];
-  const backdrop = await backdropOf(drift, GIF_PIXELS_PER_POINT);
+  const notes = footnotes(drift, format);
+  const backdrop = await backdropOf(
+    drift,
+    GIF_PIXELS_PER_POINT,
+    PICTURE.height + notes.length * FOOTNOTE_HEIGHT,
+  );
   const gif = GIFEncoder();
   for (const [index, time] of frames.entries()) {
-    const { pixels, width, height, palette } = drawDrift(backdrop, drift, format, time);
+    const picture = drawDrift(backdrop, drift, format, time);
+    drawFootnotes(picture, notes);
+    const { pixels, width, height, palette } = picture;
     gif.writeFrame(pixels, width, height, { palette, delay: time === undefined ? LAST_FRAME_MS : STEP_MS });
     onProgress((index + 1) / frames.length);
     await letTheScreenRun();

@@ -87,12 +87,13 @@ export function button(label: string, url: string | null): Block | null {
 export interface MailDraft {
   language: Language;
   tone: Tone;
-  /** Also the heading. */
   subject: string;
+  /** By default, the subject. */
+  heading?: string;
   blocks: (Block | null | undefined | false | '')[];
 }
 
-export function layOutMail({ language, tone, subject, blocks }: MailDraft): MailContent {
+export function layOutMail({ language, tone, subject, heading = subject, blocks }: MailDraft): MailContent {
   const parts = blocks.filter((block): block is Block => Boolean(block));
   return {
     // A mail reader would decode a name that begins with "=?" into other words.
@@ -104,7 +105,7 @@ export function layOutMail({ language, tone, subject, blocks }: MailDraft): Mail
 <div style="max-width:560px;margin:0 auto;color:#0C1424;font:16px/1.5 Inter,Helvetica,Arial,sans-serif;word-break:break-word">
 <div style="margin:0 0 16px;padding:20px;border-radius:16px;background:${TONES[tone]};color:${tone === 'warning' ? '#0C1424' : '#FFFFFF'}">
 <div style="font-size:14px;font-weight:700">Vigiamar</div>
-<h1 style="margin:4px 0 0;font-size:24px;font-weight:800;line-height:1.2">${escapeHtml(subject)}</h1></div>
+<h1 style="margin:4px 0 0;font-size:24px;font-weight:800;line-height:1.2">${escapeHtml(heading)}</h1></div>
 ${parts.map(({ html }) => html).join('\n')}
 <p style="margin:0;${MUTED};font-size:13px">${DISCLAIMER[language]}</p>
 </div></body></html>`,

@@ -65,9 +65,9 @@ export function sceneFormat({ language, time_zone }: Pick<Recipient, 'language' 
   function ago(at: string): string {
     const minutes = minutesSince(at);
     const relative = new Intl.RelativeTimeFormat(words.locale);
-    return minutes < 120
-      ? relative.format(-minutes, 'minute')
-      : relative.format(-Math.round(minutes / 60), 'hour');
+    if (minutes < 120) return relative.format(-Math.max(1, minutes), 'minute');
+    const hours = Math.round(minutes / 60);
+    return hours < 72 ? relative.format(-hours, 'hour') : relative.format(-Math.round(hours / 24), 'day');
   }
 
   const age = ({ at }: AlertFix): string | null => (minutesSince(at) < FRESH_MINUTES ? null : ago(at));

@@ -1,6 +1,7 @@
-import type { DriftPoint, DriftResult } from './drift.ts';
+import type { DriftPoint, DriftResult, TimedArea } from './drift.ts';
 import { areaAt } from './drift-days.ts';
-import { distanceNm, wrapLongitude } from './geo.ts';
+import { distanceNm, type LatLon, wrapLongitude } from './geo.ts';
+import { unroll } from './mercator.ts';
 
 type Course = Pick<DriftResult, 'path' | 'areas'>;
 
@@ -22,7 +23,7 @@ export function courseSpan(course: Course): { from: number; to: number } {
 }
 
 /** The start, a point every so many hours, and the end. */
-export function pointsEvery({ path }: Course, hours: number): DriftPoint[] {
+export function pointsEvery({ path }: Pick<Course, 'path'>, hours: number): DriftPoint[] {
   return path.filter((_, hour) => hour % hours === 0 || hour === path.length - 1);
 }
 
@@ -46,7 +47,34 @@ export function lineUntil({ path }: Course, time: number): DriftPoint[] {
   });
 }
 
-/** The circle round a point of the line that holds that hour's search area, rounded up to a tenth. */
+/** An area's south-west and north-east corners. The longitudes run on past 180°. */
+export function cornersOf(ring: readonly LatLon[]): LatLon[] {
+  const outline = unroll(ring, ring[0].lon);
+  return [Math.min, Math.max].map((extreme) => ({
+    lat: extreme(...outline.map(({ lat }) => lat)),
+    lon: extreme(...outline.map(({ lon }) => lon)),
+  }));
+}
+
+function middleOf({ t, ring }: TimedArea): DriftPoint {
+  const [from, to] = cornersOf(ring);
+  return { t, lat: (from.lat + to.lat) / 2, lon: wrapLongitude((from.lon + to.lon) / 2) };
+}
+
+/** Where to head for at `time`: the line, or the middle of the search area once the line has gone ashore. */
+export function searchPointAt(course: Course, time: number): DriftPoint {
+  return time > Date.parse(lineEnd(course).t)
+    ? middleOf(areaAt(course, time))
+    : lineEnd({ path: lineUntil(course, time) });
+}
+
+/** The middle of the search area every so many hours after the line has gone ashore, and at its end. */
+export function pointsPastLandfall(course: Course, hours: number): DriftPoint[] {
+  const landfall = Date.parse(lineEnd(course).t);
+  return pointsEvery({ path: course.areas.map(middleOf) }, hours).filter(({ t }) => Date.parse(t) > landfall);
+}
+
+/** The circle round a point that holds that hour's search area, rounded up to a tenth. */
 export function searchRadiusNm(course: Course, point: DriftPoint): number {
   const { ring } = areaAt(course, Date.parse(point.t));
   return Math.ceil(10 * Math.max(...ring.map((corner) => distanceNm(point, corner)))) / 10;

@@ -5,13 +5,13 @@ const en = {
   arrived: 'Drift from the rescue team',
   objects: { person: 'Person in water', raft: 'Life raft', boat: 'Small boat', debris: 'Debris' },
   outcomes: {
-    complete: 'Afloat to the end',
+    complete: 'Ends at sea',
     ashore: 'Reaches the coast',
     no_data: 'Sea data runs out',
   },
   outcomeNotes: {
     complete: 'The line covers the whole period without reaching land.',
-    ashore: 'Search the shore there, and the water too: it may still be afloat.',
+    ashore: 'Search the shore there, and the water too: the drift may go on past it.',
     no_data: 'The line stops early for lack of wind or current data. The drift goes on beyond it.',
   },
   captions: {
@@ -26,6 +26,7 @@ const en = {
   start: 'Start',
   line: 'Drift line',
   area: 'Search area',
+  imported: 'Imported',
   localTime: 'Local time',
   miles: 'NM',
 };
@@ -39,13 +40,13 @@ const es: typeof en = {
     debris: 'Restos',
   },
   outcomes: {
-    complete: 'A flote hasta el final',
+    complete: 'Termina en el mar',
     ashore: 'Llega a la costa',
     no_data: 'Se acaban los datos del mar',
   },
   outcomeNotes: {
     complete: 'La línea cubre todo el periodo sin llegar a tierra.',
-    ashore: 'Busca en esa costa y también en el agua: puede seguir a flote.',
+    ashore: 'Busca en esa costa y también en el agua: la deriva puede pasar de largo.',
     no_data: 'La línea se corta por falta de datos de viento o corriente. La deriva continúa más allá.',
   },
   captions: {
@@ -60,6 +61,7 @@ const es: typeof en = {
   start: 'Inicio',
   line: 'Línea de deriva',
   area: 'Zona de búsqueda',
+  imported: 'Importación',
   localTime: 'Hora local',
   miles: 'MN',
 };
@@ -73,13 +75,13 @@ const pt: typeof en = {
     debris: 'Destroços',
   },
   outcomes: {
-    complete: 'A flutuar até ao fim',
+    complete: 'Termina no mar',
     ashore: 'Chega à costa',
     no_data: 'Acabam os dados do mar',
   },
   outcomeNotes: {
     complete: 'A linha cobre todo o período sem chegar a terra.',
-    ashore: 'Procure nessa costa e também na água: pode continuar a flutuar.',
+    ashore: 'Procure nessa costa e também na água: a deriva pode passar ao largo.',
     no_data: 'A linha termina por falta de dados de vento ou corrente. A deriva continua para lá dela.',
   },
   captions: {
@@ -94,6 +96,7 @@ const pt: typeof en = {
   start: 'Início',
   line: 'Linha de deriva',
   area: 'Área de busca',
+  imported: 'Importação',
   localTime: 'Hora local',
   miles: 'MN',
 };

@@ -1,11 +1,14 @@
+import { loadCentres } from '../../centres.ts';
+import { whomToCall } from '../../domain/call-advice.ts';
 import type { DriftPoint } from '../../domain/drift.ts';
 import { lineEnd } from '../../domain/drift-course.ts';
 import { driftKmz, KMZ_TYPE } from '../../domain/drift-kmz.ts';
-import { areaCaption, DEMO_MARK, DRIFT_WORDS, driftFileName } from '../../domain/drift-words.ts';
+import { areaCaption, DEMO_MARK, DRIFT_WORDS, driftFileName, driftTitle } from '../../domain/drift-words.ts';
 import { distanceNm, trueBearing } from '../../domain/geo.ts';
 import { formatBearing, formatLatitude, formatLongitude } from '../../domain/notation.ts';
 import { readerFormat } from '../../domain/reader-format.ts';
 import { appLink } from '../../http/settings.ts';
+import { callBlock } from '../call-block.ts';
 import {
   type Block,
   button,
@@ -19,7 +22,7 @@ import {
 import type { MailContent, Notice } from '../notice.ts';
 import { sceneFormat } from '../scene.ts';
 import { illustratedDrift } from './illustrated.ts';
-import { positionsTable } from './positions.ts';
+import { searchTables } from './positions.ts';
 import { readShare } from './share.ts';
 import { SHARE_WORDS } from './words.ts';
 
@@ -41,17 +44,21 @@ export async function driftMail(notice: Notice): Promise<MailContent> {
   const { recipient } = notice;
   const { language } = recipient;
   const share = readShare(notice);
-  const { drift, pictureFor } = await illustratedDrift(share.drift.id);
+  const [{ drift, pictureFor }, centres] = await Promise.all([
+    illustratedDrift(share.drift.id),
+    loadCentres(),
+  ]);
   const words = { ...DRIFT_WORDS[language], ...SHARE_WORDS[language] };
   const format = readerFormat(language, recipient.time_zone);
-  const scene = sceneFormat(recipient);
+  const utc = readerFormat(language, 'UTC');
+  const { ago } = sceneFormat(recipient);
   const [start, end] = [drift.path[0], lineEnd(drift)];
   const link = appLink(share.path);
   const cid = `${notice.id}@chart`;
 
   const place = (label: string, { t, lat, lon }: DriftPoint, ...more: string[]): Block =>
     figure(label, `${formatLatitude(lat)}\n${formatLongitude(lon)}`, {
-      caption: [scene.time(t), ...more].join('\n'),
+      caption: [`${format.dayTime(t)} (${utc.weekdayTime(t)} UTC)`, ...more].join('\n'),
     });
 
   return {
@@ -59,6 +66,7 @@ export async function driftMail(notice: Notice): Promise<MailContent> {
       language,
       tone: 'plain',
       subject: share.title,
+      heading: `${words.arrived}\n${driftTitle(drift, language).replace(/ h$/, '\u00a0h')}`,
       blocks: [
         drift.demo && warning(`${DEMO_MARK}. ${words.demoWarning}`),
         share.message && quotation(words.message, share.message),
@@ -71,13 +79,15 @@ export async function driftMail(notice: Notice): Promise<MailContent> {
           words.leg(format.miles(distanceNm(start, end)), formatBearing(trueBearing(start, end))),
         ),
         paragraph(words.outcomeNotes[drift.outcome]),
-        positionsTable(drift, format),
+        ...searchTables(drift, format),
+        paragraph(words.report),
+        callBlock(whomToCall(centres, start), language),
         rows([
           [words.object, words.objects[drift.object_type]],
           [words.sharedBy, share.operator_name],
           ...drift.data.flatMap(({ field, name, imported_at }): [string, string][] => [
             [words.fields[field], name],
-            [words.imported, `${format.dayTime(imported_at)} (${scene.ago(imported_at)})`],
+            [words.imported, `${format.dayTime(imported_at)} (${ago(imported_at)})`],
           ]),
         ]),
         button(words.open, link),

@@ -1,7 +1,8 @@
 import type { Language } from '../../domain/language.ts';
 
 const en = {
-  lead: 'The rescue team has worked out where wind and current may lead. If you sight anything, call on VHF 16.',
+  lead: 'The rescue team has worked out where wind and current may lead.',
+  report: 'Before you join the search, and if you sight anything, call on VHF 16 or by phone.',
   message: 'Message from the rescue team',
   object: 'Adrift',
   sharedBy: 'Shared by',
@@ -10,7 +11,9 @@ const en = {
   positions: (hours: number): string => `Positions every ${hours} hours`,
   position: 'Position',
   radius: 'Search\nwithin',
-  imported: 'Imported',
+  pastLandfall: 'If it misses the coast: middle of the search area',
+  limits: 'Limits of the whole search area',
+  sides: { north: 'North', south: 'South', west: 'West', east: 'East' },
   attached: 'The attached KMZ file opens in Google Earth and in many chart apps.',
   open: 'Open the drift in the app',
   signUp: 'To see it in the app, sign up with this email address. It is free.',
@@ -19,7 +22,8 @@ const en = {
 export const SHARE_WORDS: Record<Language, typeof en> = {
   en,
   es: {
-    lead: 'El equipo de rescate ha calculado hacia dónde pueden arrastrar el viento y la corriente. Si avistas algo, llama por el canal 16 de VHF.',
+    lead: 'El equipo de rescate ha calculado hacia dónde pueden arrastrar el viento y la corriente.',
+    report: 'Antes de unirte a la búsqueda, y si avistas algo, llama por el canal 16 de VHF o por teléfono.',
     message: 'Mensaje del equipo de rescate',
     object: 'A la deriva',
     sharedBy: 'Compartida por',
@@ -28,13 +32,17 @@ export const SHARE_WORDS: Record<Language, typeof en> = {
     positions: (hours) => `Posiciones cada ${hours} horas`,
     position: 'Posición',
     radius: 'Radio de\nbúsqueda',
-    imported: 'Importación',
+    pastLandfall: 'Si no toca la costa: centro de la zona de búsqueda',
+    limits: 'Límites de toda la zona de búsqueda',
+    sides: { north: 'Norte', south: 'Sur', west: 'Oeste', east: 'Este' },
     attached: 'El archivo KMZ adjunto se abre en Google Earth y en muchas apps de cartas náuticas.',
     open: 'Abrir la deriva en la app',
     signUp: 'Para verla en la app, regístrate con esta dirección de correo. Es gratis.',
   },
   pt: {
-    lead: 'A equipa de salvamento calculou para onde o vento e a corrente podem arrastar. Se avistar alguma coisa, chame no canal 16 de VHF.',
+    lead: 'A equipa de salvamento calculou para onde o vento e a corrente podem arrastar.',
+    report:
+      'Antes de se juntar à busca, e se avistar alguma coisa, chame no canal 16 de VHF ou por telefone.',
     message: 'Mensagem da equipa de salvamento',
     object: 'À deriva',
     sharedBy: 'Partilhada por',
@@ -43,7 +51,9 @@ export const SHARE_WORDS: Record<Language, typeof en> = {
     positions: (hours) => `Posições de ${hours} em ${hours} horas`,
     position: 'Posição',
     radius: 'Raio de\nbusca',
-    imported: 'Importação',
+    pastLandfall: 'Se não der à costa: centro da área de busca',
+    limits: 'Limites de toda a área de busca',
+    sides: { north: 'Norte', south: 'Sul', west: 'Oeste', east: 'Leste' },
     attached: 'O ficheiro KMZ em anexo abre no Google Earth e em muitas apps de cartas náuticas.',
     open: 'Abrir a deriva na app',
     signUp: 'Para a ver na app, crie uma conta com este endereço de email. É grátis.',

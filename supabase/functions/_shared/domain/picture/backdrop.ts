@@ -42,10 +42,10 @@ function gridLines(from: number, to: number): number[] {
 
 function drawGrid(raster: Raster, { box, x, y }: Frame): void {
   const wholeMinutes = (text: string): string => text.replace('.00', '').replace(/ /g, '');
-  const parallels = gridLines(box.south, box.north).map((lat) => ({
-    at: y(lat),
-    name: wholeMinutes(formatLatitude(lat)),
-  }));
+  // The meridians' names run along the top.
+  const parallels = gridLines(box.south, box.north)
+    .map((lat) => ({ at: y(lat), name: wholeMinutes(formatLatitude(lat)) }))
+    .filter(({ at }) => at > CHART.y + 3 * GRID_TEXT);
   const meridians = gridLines(box.west, box.east).map((lon) => ({
     at: x(lon),
     name: wholeMinutes(formatLongitude(lon)),
@@ -55,9 +55,7 @@ function drawGrid(raster: Raster, { box, x, y }: Frame): void {
     ...meridians.flatMap(({ at }) => bar({ x: at, y: 0 }, { x: at, y: PICTURE.height }, 0.6)),
   ];
   const names = [
-    ...parallels
-      .filter(({ at }) => at > CHART.y + 3 * GRID_TEXT)
-      .flatMap(({ at, name }) => lettering(name, { x: 3, y: at - 3 }, GRID_TEXT)),
+    ...parallels.flatMap(({ at, name }) => lettering(name, { x: 3, y: at - 3 }, GRID_TEXT)),
     ...meridians
       .filter(({ at, name }) => at + 3 + textWidth(name, GRID_TEXT) < PICTURE.width)
       .flatMap(({ at, name }) => lettering(name, { x: at + 3, y: CHART.y + GRID_TEXT + 2 }, GRID_TEXT)),
@@ -75,9 +73,14 @@ export function scaleOf({ box, worldWidth }: Frame): { miles: number; length: nu
 }
 
 /** The coast and the grid: what all of a drift's pictures share, for any reader and at any hour. */
-export function drawBackdrop(frame: Frame, coast: Coast, pixelsPerPoint: number): Raster {
+export function drawBackdrop(
+  frame: Frame,
+  coast: Coast,
+  pixelsPerPoint: number,
+  height: number = PICTURE.height,
+): Raster {
   const ground = coast.encloses === 'land' ? INKS.sea : INKS.land;
-  const raster = new Raster(PICTURE, pixelsPerPoint, [ground, ...Object.values(INKS)]);
+  const raster = new Raster({ ...PICTURE, height }, pixelsPerPoint, [ground, ...Object.values(INKS)]);
   drawCoast(raster, frame, coast);
   drawGrid(raster, frame);
   return raster;

@@ -8,7 +8,7 @@ import { DRIFT_WORDS } from '../drift-words.ts';
 import { distanceNm } from '../geo.ts';
 import { readerFormat } from '../reader-format.ts';
 import { drawBackdrop, scaleOf } from './backdrop.ts';
-import { drawDrift } from './drift-picture.ts';
+import { drawDrift, footnotes } from './drift-picture.ts';
 import { CHART, frameDrift, INKS, STILL_PIXELS_PER_POINT } from './frame.ts';
 import { GLYPHS } from './glyphs.ts';
 
@@ -47,6 +47,25 @@ test('land is drawn where it lies, and no shore where the stored coast was cut i
   const colourAt = draw(drift, { land: [cell, itsSea, island] });
   const spots = frameDrift(drift).spots([-8.9, -9.23].map((lon) => ({ lat: 42.12, lon })));
   expect(spots.map(colourAt)).toEqual([INKS.land, INKS.sea]);
+});
+
+test('an island within the search area is not shaded, so that it cannot pass for water', () => {
+  const drift = sampleDrift();
+  const colourAt = draw(drift, { land: [square(-9.08, 41.98, -9.05, 42)] });
+  const [island, water] = frameDrift(drift).spots([-9.065, -9.13].map((lon) => ({ lat: 41.99, lon })));
+  expect(colourAt(island)).toEqual(INKS.land);
+  expect([INKS.land, INKS.sea]).not.toContainEqual(colourAt(water));
+});
+
+test('the footnotes name each field’s oldest import, and an area that was cut short', () => {
+  const { data } = sampleDrift();
+  const older = { field: 'wind', name: 'Older wind', imported_at: '2027-01-05T10:00:00Z', demo: false };
+  const drift = sampleDrift({ area_cut_short: true, data: [...data, older] });
+  expect(footnotes(drift, readerFormat('en', 'UTC'))).toEqual([
+    DRIFT_WORDS.en.areaCutShort,
+    'Currents: Sample currents · Imported: Thu 7 Jan 04:42',
+    'Wind: Older wind (+1) · Imported: Tue 5 Jan 10:00',
+  ]);
 });
 
 test('among the fjords of Chile the picture still leaves room in a mail of 300 kB', async () => {
@@ -89,6 +108,7 @@ test.each(Object.entries(DRIFT_WORDS))(
       localTime,
       miles,
       ...days,
+      ...footnotes(sampleDrift({ area_cut_short: true }), readerFormat(language, 'UTC')),
     ].join('');
     expect([...text].filter((letter) => !GLYPHS[letter])).toEqual([]);
   },

@@ -13,6 +13,7 @@ import { dashedRing, disc, lettering, type Rectangle, rectangle, stroke, textWid
 const COAST_CREDIT = '© OpenStreetMap contributors';
 const CHART_FOOT = CHART.y + CHART.height;
 const TEXT_ROOM = PICTURE.width - 2 * MARGIN;
+export const FOOTNOTE_HEIGHT = 13;
 
 function drawScale(raster: Raster, frame: Frame, format: ReaderFormat): Rectangle {
   const { miles, length } = scaleOf(frame);
@@ -35,7 +36,7 @@ function drawScale(raster: Raster, frame: Frame, format: ReaderFormat): Rectangl
 function drawCourse(raster: Raster, drift: DriftRun, format: ReaderFormat, time?: number): void {
   const frame = frameDrift(drift);
   const area = frame.spots(time === undefined ? drift.search_area : areaAt(drift, time).ring);
-  raster.fill([area.flatMap(({ x, y }) => [x, y])], INKS.amber, { opacity: 0.3 });
+  raster.fill([area.flatMap(({ x, y }) => [x, y])], INKS.amber, { opacity: 0.5, onlyOver: INKS.sea });
   raster.fill(dashedRing(area, 1.3, 5), INKS.ochre);
 
   const line = frame.spots(lineUntil(drift, time ?? Infinity));
@@ -94,11 +95,13 @@ function drawHeading(raster: Raster, drift: DriftRun, format: ReaderFormat, time
 function drawCaption(raster: Raster, drift: DriftRun, format: ReaderFormat): void {
   const words = DRIFT_WORDS[format.language];
   const zone = `${words.localTime}: ${format.zone(drift.start_at, lineEnd(drift).t)}`;
+  const outcome = `${words.outcomes[drift.outcome]}: ${format.dayTime(lineEnd(drift).t)}`;
   raster.fill(rectangle({ x: 0, y: CHART_FOOT, ...PICTURE }), INKS.navy);
   raster.fill(
     [
-      ...lettering(words.captions[drift.object_type], { x: MARGIN, y: CHART_FOOT + 16 }, 11, TEXT_ROOM),
-      ...lettering(`${zone} · ${COAST_CREDIT}`, { x: MARGIN, y: CHART_FOOT + 31 }, 9, TEXT_ROOM),
+      ...lettering(outcome, { x: MARGIN, y: CHART_FOOT + 16 }, 11, TEXT_ROOM),
+      ...lettering(words.captions[drift.object_type], { x: MARGIN, y: CHART_FOOT + 31 }, 11, TEXT_ROOM),
+      ...lettering(`${zone} · ${COAST_CREDIT}`, { x: MARGIN, y: CHART_FOOT + 46 }, 9, TEXT_ROOM),
     ],
     INKS.white,
   );
@@ -111,4 +114,28 @@ export function drawDrift(backdrop: Raster, drift: DriftRun, format: ReaderForma
   drawHeading(raster, drift, format, time);
   drawCaption(raster, drift, format);
   return raster;
+}
+
+/** What a picture must also say where no text goes with it. Of several imports of a field, the oldest is named. */
+export function footnotes(drift: DriftRun, format: ReaderFormat): string[] {
+  const words = DRIFT_WORDS[format.language];
+  const data = Object.entries(words.fields).flatMap(([field, label]) => {
+    const [oldest, ...others] = drift.data
+      .filter((each) => each.field === field)
+      .sort((a, b) => Date.parse(a.imported_at) - Date.parse(b.imported_at));
+    if (!oldest) return [];
+    const more = others.length > 0 ? ` (+${others.length})` : '';
+    return `${label}: ${oldest.name}${more} · ${words.imported}: ${format.dayTime(oldest.imported_at)}`;
+  });
+  return drift.area_cut_short ? [words.areaCutShort, ...data] : data;
+}
+
+/** On a picture whose backdrop was drawn `FOOTNOTE_HEIGHT` taller for each line. */
+export function drawFootnotes(picture: Raster, lines: string[]): void {
+  picture.fill(
+    lines.flatMap((line, at) =>
+      lettering(line, { x: MARGIN, y: PICTURE.height + 4 + at * FOOTNOTE_HEIGHT }, 9, TEXT_ROOM),
+    ),
+    INKS.white,
+  );
 }

@@ -5,7 +5,7 @@ import type { Colour } from './raster.ts';
 import type { Rectangle, Spot } from './shapes.ts';
 
 /** In points: a picture is laid out for the width of a phone. */
-export const PICTURE = { width: 360, height: 440 } as const;
+export const PICTURE = { width: 360, height: 455 } as const;
 export const CHART: Rectangle = { x: 0, y: 52, width: PICTURE.width, height: 348 };
 export const MARGIN = 10;
 /** Sharp on a phone's screen. */
@@ -14,7 +14,7 @@ export const STILL_PIXELS_PER_POINT = 3;
 export const INKS = {
   sea: [206, 228, 243],
   land: [240, 235, 222],
-  coast: [122, 146, 166],
+  coast: [85, 110, 132],
   white: [255, 255, 255],
   navy: [22, 38, 63],
   muted: [72, 86, 107],

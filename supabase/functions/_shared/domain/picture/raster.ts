@@ -8,6 +8,8 @@ interface FillOptions {
   opacity?: number;
   /** Where outlines overlap they cancel, as a lake does within a coast. */
   evenOdd?: boolean;
+  /** One of the raster's inks. Pixels of any other colour stay as they are. */
+  onlyOver?: Colour;
 }
 
 const SUBROWS = 4;
@@ -50,9 +52,14 @@ export class Raster {
     return indexedPng({ width, height, pixels, depth: 8, palette: this.palette.flat() });
   }
 
-  fill(outlines: readonly Outline[], ink: Colour, { opacity = 1, evenOdd }: FillOptions = {}): void {
+  fill(
+    outlines: readonly Outline[],
+    ink: Colour,
+    { opacity = 1, evenOdd, onlyOver }: FillOptions = {},
+  ): void {
     const { pixels, width } = this;
     const crossings = this.crossings(outlines);
+    const ground = onlyOver && this.palette.indexOf(onlyOver);
     const blends = new Int16Array(PALETTE_SIZE * SHADES).fill(-1);
     // How the cover changes from each pixel to the next, so that a span costs the same at any length.
     const steps = new Int16Array(width + 2);
@@ -81,6 +88,7 @@ export class Raster {
         }
         if (shade === 0) continue;
         const under = pixels[y * width + x];
+        if (ground !== undefined && under !== ground) continue;
         const blend = under * SHADES + shade - 1;
         if (blends[blend] < 0) blends[blend] = this.mix(under, ink, (opacity * shade) / SHADES);
         pixels[y * width + x] = blends[blend];

@@ -6,14 +6,16 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { driftRunSchema } from '@domain/drift';
 import { distanceMetres } from '@domain/geo';
 
-import { createOperator, serviceClient } from '../../dev/stack';
+import { createOperator, createPerson, serviceClient, waitForMail } from '../../dev/stack';
 import { startStack } from '../../dev/stack/lifecycle';
 import { computeDrift } from '../../supabase/functions/_shared/drift/engine.ts';
 import { readPoint } from '../../supabase/functions/_shared/sea/point.ts';
 import { openSea } from '../../supabase/functions/_shared/sea/store.ts';
 import { withFiles } from '../../tools/sea/files';
+import { readKmz } from '../support/kmz';
 import { runOps, runOpsWith } from '../support/ops';
 import { referencePath } from '../support/reference-data';
+import { shareDrift } from '../support/shares';
 
 const path = (file) => referencePath('sea-data', file);
 const json = (file) => JSON.parse(readFileSync(path(file), 'utf8'));
@@ -114,6 +116,18 @@ describe('imported', () => {
   }, 600_000);
   afterAll(() => stack?.stop());
 
+  async function runDrift({ input: { lat, lon, startAt, hours, object } }) {
+    const body = {
+      id: randomUUID(),
+      start_lat: lat,
+      start_lon: lon,
+      start_at: startAt,
+      hours,
+      object_type: object,
+    };
+    return driftRunSchema.parse((await operator.client.functions.invoke('drift', { body })).data);
+  }
+
   test.each(files)('$file holds its probes', async ({ probes }) =>
     expectProbes(await openSea(serviceClient()), probes),
   );
@@ -128,16 +142,7 @@ describe('imported', () => {
   test.each(cases.filter(({ dataset }) => dataset === 'venezuela'))(
     '$id follows OpenDrift through the function',
     async (reference) => {
-      const { lat, lon, startAt, hours, object } = reference.input;
-      const body = {
-        id: randomUUID(),
-        start_lat: lat,
-        start_lon: lon,
-        start_at: startAt,
-        hours,
-        object_type: object,
-      };
-      const run = driftRunSchema.parse((await operator.client.functions.invoke('drift', { body })).data);
+      const run = await runDrift(reference);
       expectAsOpenDrift(run, reference);
       expect(run.demo).toBe(false);
       expect(run.data).toContainEqual(
@@ -145,4 +150,23 @@ describe('imported', () => {
       );
     },
   );
+
+  test('GDAL reads the KMZ mailed for 24 hours as OpenDrift’s line of 25 points', async () => {
+    const reference = cases.find(({ id }) => id === 'open-05');
+    const reader = await createPerson();
+    await shareDrift(operator, await runDrift(reference), [reader]);
+    const mail = await waitForMail(reader.email, ({ attachments }) => attachments.length);
+    expect(mail.text).toContain('GLORYS12V1');
+    expect(Buffer.byteLength(mail.source)).toBeLessThan(300_000);
+
+    const { lines, areas } = readKmz(
+      mail.attachments.find(({ filename }) => filename.endsWith('.kmz')).content,
+    );
+    expect(areas).toHaveLength(1);
+    expect(lines.map(({ geometry }) => geometry.coordinates.length)).toEqual([25]);
+    const misses = lines[0].geometry.coordinates.map(([lon, lat], hour) =>
+      distanceMetres({ lat, lon }, reference.path[hour]),
+    );
+    expect(Math.max(...misses)).toBeLessThan(25);
+  });
 });

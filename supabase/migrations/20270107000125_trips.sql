@@ -9,7 +9,12 @@ create table public.trips (
   aboard integer check (aboard between 1 and 999),
   -- Contact links, not accounts: a pending contact counts too.
   contact_ids uuid[] not null default '{}',
+  -- The phone's count of its changes to the return time and the end, so that a late request undoes none.
+  revision integer not null default 0,
+  distance_m float8 not null default 0 check (distance_m between 0 and 1e12),
   -- The latest fix, by the server's clock, kept here so that the nearby search reads one row a vessel.
+  -- While a backlog uploads, it is ahead of the rows in fixes.
+  last_seq integer not null default 0,
   last_fix_at timestamptz,
   last_lat float8 check (last_lat between -90 and 90),
   last_lon float8 check (last_lon between -180 and 180),
@@ -22,13 +27,16 @@ create index trips_under_way on public.trips (last_lat, last_lon) where state <>
 create table public.fixes (
   id bigint generated always as identity primary key,
   trip_id uuid not null references public.trips on delete cascade,
+  -- Its place in the track, from 1. The id gives the order of arrival.
+  seq integer not null check (seq > 0),
   lat float8 not null check (lat between -90 and 90),
   lon float8 not null check (lon between -180 and 180),
   accuracy_m real check (accuracy_m between 0 and 1e7),
   speed_ms real check (speed_ms between 0 and 1000),
   battery_pct integer check (battery_pct between 0 and 100),
   recorded_at timestamptz not null,
-  uploaded_at timestamptz not null default now()
+  uploaded_at timestamptz not null default now(),
+  unique (trip_id, seq)
 );
 create index on public.fixes (trip_id, id);
 

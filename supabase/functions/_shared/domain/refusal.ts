@@ -16,6 +16,7 @@ export const REFUSAL_CODES = [
   'id_taken',
   'too_many_tests',
   'too_many_reports',
+  'too_many_fixes',
   'invalid_email',
   'own_email',
   'too_many_contacts',

@@ -34,8 +34,13 @@ begin
   return jsonb_build_object('server_time', now(), 'incidents', incidents, 'health', private.health_json());
 end $$;
 
-create function public.console_history(after uuid default null) returns jsonb
-language plpgsql stable security definer set search_path = '' as $$
+create function private.without_case_or_accents(typed text) returns text
+language sql immutable
+return lower(regexp_replace(normalize(typed, nfd), '[\u0300-\u036f]', '', 'g'));
+
+-- A search keeps those whose sender, vessel or notes have each of `words`, or whose phone has `digits`.
+create function public.console_history(after uuid default null, words text[] default null, digits text default null)
+returns jsonb language plpgsql stable security definer set search_path = '' as $$
 declare
   page_size constant integer := 50;
   edge timestamptz := coalesce((select a.dismissed_at from public.alerts a where a.id = after), 'infinity');
@@ -45,6 +50,12 @@ begin
   page := array(
     select private.incident_json(a) from public.alerts a
     where a.dismissed_at is not null and (a.dismissed_at, a.id) < (edge, after) and a.kind <> 'test'
+      and (words is null or exists (
+        select from public.profiles p,
+          private.without_case_or_accents(concat_ws(' ', p.display_name, p.vessel_name, a.note, a.close_note)) known
+        where p.id = a.user_id
+          and (strpos(p.phone, digits) > 0 or not exists (select from unnest(words) word where strpos(known, word) = 0))
+      ))
     order by a.dismissed_at desc, a.id desc
     limit page_size + 1
   );

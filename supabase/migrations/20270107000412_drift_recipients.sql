@@ -23,10 +23,6 @@ begin
   ));
 end $$;
 
-create function private.without_case_or_accents(typed text) returns text
-language sql immutable
-return lower(regexp_replace(normalize(typed, nfd), '[\u0300-\u036f]', '', 'g'));
-
 -- Each word must be part of the name, the vessel's name or the address. The exact address comes first.
 create function public.find_recipients(search text) returns jsonb
 language plpgsql stable security definer set search_path = '' as $$

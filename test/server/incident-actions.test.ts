@@ -113,3 +113,18 @@ test('the queue is whole past 1,000 incidents, and the history pages with no gap
   expect([seen.length, new Set(seen).size]).toEqual([120, 120]);
   await clearTheSea();
 });
+
+test('the history is searched by every word, or by part of the phone number', async () => {
+  const digits = String(Date.now()).slice(-9);
+  const sender = await personWithPhone({ vessel_name: `São Brás ${digits}`, phone: `+351${digits}` });
+  const [wanted, other] = [await raise(sender), await raise(mariner)];
+  for (const alert of [wanted, other])
+    await onIncident(operator, 'close_incident', alert, { reason: 'other', note: `Towed ${digits}` });
+  const found = async (terms) =>
+    (await rpc(operator, 'console_history', terms)).incidents.map(({ id }) => id);
+
+  expect(await found({ words: ['towed', digits] })).toEqual([other.id, wanted.id]);
+  expect(await found({ words: [digits, 'bras', 'sao'] })).toEqual([wanted.id]);
+  expect(await found({ words: [`351${digits}`], digits: `351${digits}` })).toEqual([wanted.id]);
+  expect(await found({ words: ['%', digits], digits: '%' })).toEqual([]);
+});

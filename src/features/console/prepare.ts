@@ -1,6 +1,7 @@
 import { timeoutManager } from '@tanstack/react-query';
 import * as worker from 'worker-timers';
 
+import { clock } from '@/shared/device/clock';
 import { addText } from '@/shared/i18n';
 import { desk } from '@/shared/i18n/text/console-desk';
 import { rescueDrift } from '@/shared/i18n/text/console-drift';
@@ -31,4 +32,6 @@ export function prepareConsole(): void {
     clearTimeout: (id) => id !== undefined && worker.clearTimeout(id),
     clearInterval: (id) => id !== undefined && worker.clearInterval(id),
   });
+  // Timeouts too, or one hung request would hold back every poll for that minute.
+  worker.setInterval(clock.catchUp, 1000);
 }

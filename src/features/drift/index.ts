@@ -3,6 +3,7 @@ export { DriftCard } from './components/DriftCard';
 export { DriftDays } from './components/DriftDays';
 export { DriftFacts } from './components/DriftFacts';
 export { DriftFields } from './components/DriftFields';
+export { ShareBar } from './components/ShareBar';
 export { useDriftBanners } from './hooks/useDriftBanners';
 export { useDriftForm } from './hooks/useDriftForm';
 export { useDriftShapes } from './hooks/useDriftShapes';

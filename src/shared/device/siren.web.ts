@@ -10,6 +10,7 @@ let blocked = false;
 
 /** Plays if the siren is wanted. If not, pausing at once finds out in silence whether it could. */
 async function tryToPlay(): Promise<void> {
+  if (audio.error) audio.load();
   const playing = audio.play();
   if (!wanted) audio.pause();
   blocked = await playing.then(
@@ -22,6 +23,9 @@ async function tryToPlay(): Promise<void> {
 for (const gesture of ['click', 'keydown']) {
   document.addEventListener(gesture, () => blocked && void tryToPlay(), { capture: true });
 }
+
+// A media key, or headphones pulled out, would otherwise silence it with nothing on screen to say so.
+audio.addEventListener('pause', () => wanted && void tryToPlay());
 
 export function startSiren(): Promise<void> {
   wanted = true;

@@ -20,13 +20,13 @@ import { useDeskShapes } from '../hooks/useDeskShapes';
 import { useIncidentWords } from '../hooks/useIncidentWords';
 import { useQueue, useWaiting } from '../hooks/useQueue';
 
-/** The way to whatever is sounding the alarm, from wherever the operator is. */
+/** The way to whatever else is sounding the alarm, from wherever the operator is. */
 function WaitingCall(): ReactElement | null {
   const { t } = useTranslation();
   const words = useIncidentWords();
-  const waiting = useWaiting();
   const inHand = useDesk(({ panel, incidentId }) => panel === 'incident' && incidentId);
-  if (waiting.length === 0 || waiting[0].id === inHand) return null;
+  const waiting = useWaiting().filter(({ id }) => id !== inHand);
+  if (waiting.length === 0) return null;
   return (
     <Button
       variant="danger"
@@ -35,7 +35,7 @@ function WaitingCall(): ReactElement | null {
       detail={waiting.length > 1 ? t('desk.moreWaiting', { more: waiting.length - 1 }) : undefined}
       style={styles.call}
       onPress={() => {
-        deskActions.showList('open');
+        deskActions.showWholeQueue();
         deskActions.showIncident(waiting[0].id);
       }}
     />

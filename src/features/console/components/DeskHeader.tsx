@@ -11,9 +11,9 @@ import { Text } from '@/shared/components/Text';
 import { useFormat } from '@/shared/i18n/useFormat';
 import { palette, space } from '@/shared/theme';
 
-import type { Alarm } from '../hooks/useAlarm';
 import { useQueue, useServerNow } from '../hooks/useQueue';
 import { useSeaCoverage } from '../hooks/useSeaCoverage';
+import type { Watch } from '../hooks/useWatch';
 import { AccountDialog } from './AccountDialog';
 import { DeskBar } from './DeskBar';
 
@@ -49,22 +49,23 @@ function Vitals(): ReactElement {
 }
 
 interface Props {
-  alarm: Alarm;
+  watch: Watch;
   /** The vitals take a line of their own. */
   compact: boolean;
 }
 
-export function DeskHeader({ alarm, compact }: Props): ReactElement {
+export function DeskHeader({ watch, compact }: Props): ReactElement {
   const { t } = useTranslation();
   const [accountOpen, setAccountOpen] = useState(false);
+  const blocked = watch.faults.includes('sound');
   return (
     <DeskBar below={compact && <Vitals />}>
       {!compact && <Vitals />}
       <IconButton
-        icon={alarm.blocked ? VolumeX : Volume2}
-        color={alarm.blocked || alarm.sounding ? palette.amber : palette.white}
+        icon={blocked ? VolumeX : Volume2}
+        color={blocked || watch.sounding ? palette.amber : palette.white}
         label={t('desk.testAlarm')}
-        onPress={alarm.test}
+        onPress={watch.testAlarm}
       />
       <IconButton
         icon={CircleUser}

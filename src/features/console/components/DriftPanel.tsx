@@ -5,14 +5,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DriftBadges, DriftDays, DriftFacts, useDriftTitle } from '@/features/drift';
+import { DriftBadges, DriftDays, DriftFacts, ShareBar, useDriftTitle } from '@/features/drift';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { LoadingCards } from '@/shared/components/LoadingCards';
 import { Problem } from '@/shared/components/Problem';
 import { Text } from '@/shared/components/Text';
 import { useFormat } from '@/shared/i18n/useFormat';
-import { space } from '@/shared/theme';
+import { palette, space } from '@/shared/theme';
 
 import { deskActions } from '../hooks/useDesk';
 import { useIncident } from '../hooks/useIncident';
@@ -71,6 +71,10 @@ export function DriftPanel({ id, incidentId }: Props): ReactElement {
           </Card>
           <DriftFacts drift={drift} utc />
           <DriftDays drift={drift} utc />
+          <Text variant="label" role="heading" color={palette.muted}>
+            {t('rescueDrift.asFile')}
+          </Text>
+          <ShareBar drift={{ ...drift, notes: [] }} />
         </>
       )}
     </Panel>

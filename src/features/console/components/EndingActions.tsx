@@ -22,7 +22,7 @@ export function EndingActions({ incident }: { incident: Incident }): ReactElemen
   const dismiss = useIncidentAction(id, dismissIncident);
   const reopen = useIncidentAction(id, reopenIncident, () => {
     setAsking(null);
-    deskActions.showList('open');
+    deskActions.showWholeQueue();
   });
 
   return (

@@ -7,10 +7,9 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/shared/components/Button';
 import { Text } from '@/shared/components/Text';
 import { palette, space, tones, touch } from '@/shared/theme';
-import { useSessionStore } from '@/store/useSessionStore';
 
-import type { Alarm } from '../hooks/useAlarm';
 import { useQueue } from '../hooks/useQueue';
+import type { Fault, Watch } from '../hooks/useWatch';
 
 /** Red where an SOS could go unnoticed at this desk. */
 const FAULT_TONES = {
@@ -25,7 +24,7 @@ const FAULT_TONES = {
 };
 
 interface BannerProps {
-  fault: keyof typeof FAULT_TONES;
+  fault: Fault;
   action?: { label: string; onPress: () => void };
 }
 
@@ -47,35 +46,16 @@ function Banner({ fault, action }: BannerProps): ReactElement {
 }
 
 /** Everything that is wrong with the watch itself. None of it can be put away. */
-export function FaultBanners({ alarm }: { alarm: Alarm }): ReactElement {
+export function FaultBanners({ watch }: { watch: Watch }): ReactElement[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const lapsed = useSessionStore(({ status }) => status === 'lapsed');
-  const { data, isError, refetch } = useQueue();
-  const health = data?.health;
-  return (
-    <>
-      {lapsed && (
-        <Banner
-          fault="lapsed"
-          action={{ label: t('desk.signInAgain'), onPress: () => navigation.navigate('SignIn') }}
-        />
-      )}
-      {isError && !lapsed && (
-        <Banner fault="polling" action={{ label: t('common.retry'), onPress: () => void refetch() }} />
-      )}
-      {alarm.blocked && (
-        <Banner fault="sound" action={{ label: t('desk.allowSound'), onPress: alarm.test }} />
-      )}
-      {health && !health.sweep_running && <Banner fault="sweep" />}
-      {(['push', 'mail'] as const).map((sender) => {
-        const state = health?.[sender];
-        return (
-          (state === 'unset' || state === 'failing') && <Banner key={sender} fault={`${sender}_${state}`} />
-        );
-      })}
-    </>
-  );
+  const { refetch } = useQueue();
+  const remedies: Partial<Record<Fault, BannerProps['action']>> = {
+    lapsed: { label: t('desk.signInAgain'), onPress: () => navigation.navigate('SignIn') },
+    polling: { label: t('common.retry'), onPress: () => void refetch() },
+    sound: { label: t('desk.allowSound'), onPress: watch.testAlarm },
+  };
+  return watch.faults.map((fault) => <Banner key={fault} fault={fault} action={remedies[fault]} />);
 }
 
 const styles = StyleSheet.create({

@@ -5,43 +5,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BlankState } from '@/shared/components/BlankState';
 import { Button } from '@/shared/components/Button';
-import { LoadingCards } from '@/shared/components/LoadingCards';
-import { Problem } from '@/shared/components/Problem';
 import { Text } from '@/shared/components/Text';
 import { useFormat } from '@/shared/i18n/useFormat';
 import { space } from '@/shared/theme';
 
 import { deskActions, useDesk } from '../hooks/useDesk';
-import { useHistory } from '../hooks/useHistory';
 import { useQueue } from '../hooks/useQueue';
-import { IncidentList } from './IncidentList';
+import { ClosedIncidents } from './ClosedIncidents';
 import { OpenIncidents } from './OpenIncidents';
-
-function ClosedIncidents(): ReactElement {
-  const { t } = useTranslation();
-  const { data, error, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } = useHistory();
-  const blank = data ? (
-    <BlankState icon={Archive} title={t('desk.closed.none')} message={t('desk.closed.hint')} />
-  ) : (
-    <LoadingCards />
-  );
-  return (
-    <>
-      {error && (
-        <View style={styles.problem}>
-          <Problem error={error} onRetry={() => void refetch()} />
-        </View>
-      )}
-      <IncidentList
-        incidents={data}
-        blank={error ? null : blank}
-        onEndReached={() => hasNextPage && !isFetchingNextPage && void fetchNextPage()}
-      />
-    </>
-  );
-}
 
 export function QueuePane(): ReactElement {
   const { t } = useTranslation();
@@ -76,6 +48,5 @@ export function QueuePane(): ReactElement {
 const styles = StyleSheet.create({
   pane: { flex: 1 },
   title: { padding: space.lg, paddingBottom: space.md },
-  problem: { paddingHorizontal: space.lg, paddingBottom: space.md },
   footer: { gap: space.sm, padding: space.lg, paddingTop: space.sm },
 });

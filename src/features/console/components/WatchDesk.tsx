@@ -3,10 +3,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { palette } from '@/shared/theme';
 
-import { useAlarm } from '../hooks/useAlarm';
 import { deskActions, useDesk } from '../hooks/useDesk';
 import { useQueue } from '../hooks/useQueue';
 import { useTabTitle } from '../hooks/useTabTitle';
+import { useWatch } from '../hooks/useWatch';
 import { DeskChart } from './DeskChart';
 import { DeskHeader } from './DeskHeader';
 import { FaultBanners } from './FaultBanners';
@@ -19,8 +19,8 @@ const THREE_COLUMNS = 1040;
 const TWO_COLUMNS = 700;
 
 export function WatchDesk(): ReactElement {
-  const alarm = useAlarm();
-  useTabTitle();
+  const watch = useWatch();
+  useTabTitle(watch.faults);
   const { width } = useWindowDimensions();
   const wide = width >= THREE_COLUMNS;
   const single = width < TWO_COLUMNS;
@@ -33,8 +33,8 @@ export function WatchDesk(): ReactElement {
 
   return (
     <View style={styles.desk}>
-      <DeskHeader alarm={alarm} compact={!wide} />
-      <FaultBanners alarm={alarm} />
+      <DeskHeader watch={watch} compact={!wide} />
+      <FaultBanners watch={watch} />
       <View role="main" style={styles.row}>
         {(idle || !single) && (
           <View style={single ? styles.grow : styles.queue}>

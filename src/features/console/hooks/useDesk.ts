@@ -6,7 +6,7 @@ import { useSessionStore } from '@/store/useSessionStore';
 
 interface Desk {
   list: 'open' | 'closed';
-  /** Narrows the open list, but never the chart or the alarm. */
+  /** Narrows the list, but never the chart or the alarm. */
   search: string;
   /** What fills the side panel. A poll never changes it, so a click cannot land on another incident. */
   panel: 'incident' | 'driftForm' | 'drift' | 'share' | null;
@@ -34,7 +34,8 @@ export const useDesk = create<Desk>(() => ({
 const { setState, getState, getInitialState } = useDesk;
 
 export const deskActions = {
-  showList: (list: Desk['list']): void => setState({ list, search: '' }),
+  showList: (list: Desk['list']): void => setState({ list }),
+  showWholeQueue: (): void => setState({ list: 'open', search: '' }),
   search: (search: string): void => setState({ search }),
   showIncident: (incidentId: string): void => setState({ ...NOTHING_OPEN, panel: 'incident', incidentId }),
   showNothing: (): void => setState(NOTHING_OPEN),

@@ -1,6 +1,8 @@
 import type { ConsoleQueue, Incident } from '@domain/console';
 import { type DefinedUseQueryResult, queryOptions, useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 
+import { clock } from '@/shared/device/clock';
 import { useNow } from '@/shared/hooks/useNow';
 import { POLL_MS } from '@/shared/query';
 
@@ -22,6 +24,14 @@ export function usePolledQueue(): QueueResult {
 
 export function useQueue(): QueueResult {
   return useQuery({ ...queueQuery, enabled: false });
+}
+
+/** Whether the last poll failed, or three in a row never happened, as while the computer slept. */
+export function useQueueStopped(): boolean {
+  const { isError, dataUpdatedAt } = useQueue();
+  const [outlived, setOutlived] = useState<number>();
+  useEffect(() => clock.after(3 * POLL_MS, () => setOutlived(dataUpdatedAt)), [dataUpdatedAt]);
+  return isError || outlived === dataUpdatedAt;
 }
 
 /** The incidents that nobody has acknowledged, the most urgent first. */

@@ -12,12 +12,18 @@ import {
 import { POLL_MS } from '@/shared/query';
 import { server } from '@/shared/supabase/client';
 
+import { searchTerms } from './find-incidents';
+
 export function fetchQueue(signal: AbortSignal): Promise<ConsoleQueue> {
   return server.rpc('console_queue', {}, consoleQueueSchema, { signal, timeoutMs: POLL_MS });
 }
 
-export function fetchHistory(after: string | null, signal: AbortSignal): Promise<ConsoleHistory> {
-  return server.rpc('console_history', { after }, consoleHistorySchema, { signal });
+export function fetchHistory(
+  search: string,
+  after: string | null,
+  signal: AbortSignal,
+): Promise<ConsoleHistory> {
+  return server.rpc('console_history', { after, ...searchTerms(search) }, consoleHistorySchema, { signal });
 }
 
 export function fetchIncident(id: string, signal: AbortSignal): Promise<IncidentDetail> {

@@ -3,8 +3,13 @@ import { defineText } from '../define-text';
 export const desk = defineText({
   en: {
     title: 'Rescue console',
-    notUpdating: 'NOT UPDATING',
-    waiting: '{{count}} WAITING',
+    tab: {
+      waiting: '{{count}} WAITING',
+      notUpdating: 'NOT UPDATING',
+      noSound: 'NO SOUND',
+      fault: 'FAULT',
+      offWatch: 'NOT ON WATCH',
+    },
     goToWaiting: 'Waiting: {{name}}',
     moreWaiting: 'and {{more}} more',
     search: {
@@ -12,7 +17,10 @@ export const desk = defineText({
       shown: 'Showing {{found}} of {{all}}',
       clear: 'Clear the search',
       none: 'No match',
-      hint: 'Try part of the name, or look among the closed incidents.',
+      hint: {
+        open: 'Try part of the name, or look among the closed incidents.',
+        closed: 'Try part of the name, or look among the open incidents.',
+      },
     },
     testAlarm: 'Test the alarm',
     allowSound: 'Turn sound on',
@@ -90,8 +98,13 @@ export const desk = defineText({
   },
   es: {
     title: 'Consola de rescate',
-    notUpdating: 'SIN ACTUALIZAR',
-    waiting: '{{count}} EN ESPERA',
+    tab: {
+      waiting: '{{count}} EN ESPERA',
+      notUpdating: 'SIN ACTUALIZAR',
+      noSound: 'SIN SONIDO',
+      fault: 'AVERÍA',
+      offWatch: 'SIN GUARDIA',
+    },
     goToWaiting: 'En espera: {{name}}',
     moreWaiting: 'y {{more}} más',
     search: {
@@ -99,7 +112,10 @@ export const desk = defineText({
       shown: 'A la vista: {{found}} de {{all}}',
       clear: 'Borrar la búsqueda',
       none: 'Sin coincidencias',
-      hint: 'Prueba con parte del nombre o mira en los incidentes cerrados.',
+      hint: {
+        open: 'Prueba con parte del nombre o mira en los incidentes cerrados.',
+        closed: 'Prueba con parte del nombre o mira en los incidentes abiertos.',
+      },
     },
     testAlarm: 'Probar la alarma',
     allowSound: 'Activar el sonido',
@@ -180,8 +196,13 @@ export const desk = defineText({
   },
   pt: {
     title: 'Consola de salvamento',
-    notUpdating: 'SEM ATUALIZAR',
-    waiting: '{{count}} EM ESPERA',
+    tab: {
+      waiting: '{{count}} EM ESPERA',
+      notUpdating: 'SEM ATUALIZAR',
+      noSound: 'SEM SOM',
+      fault: 'AVARIA',
+      offWatch: 'SEM VIGILÂNCIA',
+    },
     goToWaiting: 'Em espera: {{name}}',
     moreWaiting: 'e mais {{more}}',
     search: {
@@ -189,7 +210,10 @@ export const desk = defineText({
       shown: 'A mostrar {{found}} de {{all}}',
       clear: 'Limpar a pesquisa',
       none: 'Sem resultados',
-      hint: 'Tente parte do nome ou veja nas ocorrências encerradas.',
+      hint: {
+        open: 'Tente parte do nome ou veja nas ocorrências encerradas.',
+        closed: 'Tente parte do nome ou veja nas ocorrências abertas.',
+      },
     },
     testAlarm: 'Testar o alarme',
     allowSound: 'Ligar o som',

@@ -12,7 +12,7 @@ import {
   sweep,
   test,
 } from './support';
-import { endSignIn, expectSiren, incidentPath, pollNow, withSpeaker } from './support/desk';
+import { endSignIn, expectSiren, incidentPath, longHidden, pollNow, withSpeaker } from './support/desk';
 
 const warning = (page, text) => page.getByRole('alert').filter({ hasText: text });
 
@@ -22,8 +22,18 @@ test('anyone but an operator is refused, and can sign out', async ({ openConsole
   await expect(page.getByText(`${mariner.email} is not an operator`)).toBeVisible();
   await expect(page.getByText('Open incidents')).toBeHidden();
   await button(page, 'Sign out').click();
+  await expect(page).toHaveTitle(/^NOT ON WATCH/);
   await signInOnScreen(page, await createOperator());
   await expect(page.getByText(/^Open incidents · \d+/)).toBeVisible();
+});
+
+test('a hidden tab gives up on a poll that hangs, and says so', async ({ openConsole }) => {
+  const { page } = await openConsole({ prepare: longHidden });
+  await expect(page.getByText(/^Open incidents · \d+/)).toBeVisible();
+  await page.route(/console_queue/, () => undefined);
+  await Promise.all([page.waitForRequest(/console_queue/), page.reload()]);
+  await page.evaluate('{ const { now } = Date; Date.now = () => now() + 10_000; }');
+  await expect(page).toHaveTitle(/^NOT UPDATING/);
 });
 
 test('console tabs leave SQLite to a mariner’s tab, which downloads no console', async ({ openConsole }) => {
@@ -93,6 +103,7 @@ test.describe('with no sweep running', () => {
       await expect(page.getByRole('alert')).toHaveCount(0);
 
       await page.reload();
+      await expect(page).toHaveTitle(/^NO SOUND/);
       await button(warning(page, 'The browser is blocking sound'), 'Turn sound on').click();
       await expectSiren(page, true);
       await expect(page.getByRole('alert')).toHaveCount(0);
@@ -108,7 +119,10 @@ test.describe('with no sweep running', () => {
       await expect(page.getByRole('alert')).toHaveCount(0);
 
       await sql(`update private.health set state = 'unset', seen_at = now() - interval '2 minutes'`);
+      await expectSiren(page, false);
       await pollNow(page);
+      await expectSiren(page, true);
+      await expect(page).toHaveTitle(/^FAULT/);
       await expect(page.getByRole('alert')).toContainText([
         'The silence check has stopped',
         'Push is not set up',

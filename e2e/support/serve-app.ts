@@ -12,7 +12,7 @@ import { listen } from '../../dev/stack/listen';
 import { ports } from '../../dev/stack/ports';
 
 /** Serves the release export as an operator would: plain files, copied out of the checkout. */
-async function serveExport() {
+export async function serveExport() {
   const built = await testBuild();
   const site = mkdtempSync(join(tmpdir(), 'vigiamar-site-'));
   cpSync(built, site, { recursive: true });

@@ -10,6 +10,7 @@ import {
   sendAlert,
   vesselAt,
 } from '../../test/support/alerts';
+import { storm } from '../../test/support/storm';
 import {
   breakSender,
   button,
@@ -24,6 +25,7 @@ import {
   test,
 } from '../support';
 import { endSignIn, incidentPath, pollNow, withSpeaker } from '../support/desk';
+import { DESK_SCREEN } from '../support/device';
 
 const NARROW = [
   { width: 900, height: 800 },
@@ -132,8 +134,21 @@ test('a drift from form to delivery', async ({ openConsole, language, t }) => {
   await capture(page, 'drift-refused');
 });
 
-test('the way in and out', async ({ openConsole, language, t }) => {
+test('200 open incidents', async ({ openConsole, t }) => {
   await clearTheSea();
+  await storm(188, await createOperator({ display_name: 'Night watch' }));
+  await storm(12);
+  const { page } = await openConsole();
+  await expect(page.getByText(t('incidentLog.title'))).toBeVisible();
+  await button(page, t('desk.chart.all')).click();
+  await capture(page, 'storm');
+  await page.getByLabel(t('desk.search.label')).fill('Nobody');
+  await capture(page, 'storm-search');
+});
+
+test('the way in and out', async ({ openSignedOut, openConsole, language, t }) => {
+  await clearTheSea();
+  await capture((await openSignedOut({ path: '/console', viewport: DESK_SCREEN })).page, 'sign-in');
   const refused = await openConsole({ as: await createPerson({ language }) });
   await capture(refused.page, 'operators-only');
 

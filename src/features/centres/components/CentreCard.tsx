@@ -17,9 +17,11 @@ interface Props {
   advice: CallAdvice;
   /** Shows the numbers and does not dial. */
   test?: boolean;
+  /** The advice is for someone else's position, not the reader's. */
+  remote?: boolean;
 }
 
-export function CentreCard({ advice, test = false }: Props): ReactElement {
+export function CentreCard({ advice, test = false, remote = false }: Props): ReactElement {
   const { centre, inRegion, generalNumber, vhfChannel } = advice;
   const { t } = useTranslation();
   const { call, notice } = useCall(test);
@@ -28,6 +30,7 @@ export function CentreCard({ advice, test = false }: Props): ReactElement {
     return number ? { onPress: () => call(number), trailing: <Phone size={22} color={palette.blue} /> } : {};
   }
 
+  const suggested = remote ? 'centres.suggestedThere' : 'centres.suggested';
   const radio = t('centres.vhf', { channel: vhfChannel });
   const reach = centre?.phone ? `${radio} · ${formatPhone(centre.phone).replaceAll(' ', '\u00a0')}` : radio;
   return (
@@ -37,7 +40,7 @@ export function CentreCard({ advice, test = false }: Props): ReactElement {
           <Row
             icon={RadioTower}
             title={centre.name}
-            detail={`${reach}\n${t(inRegion ? 'centres.suggested' : 'centres.nearest')}`}
+            detail={`${reach}\n${t(inRegion ? suggested : 'centres.nearest')}`}
             {...dialling(centre.phone)}
           />
         ) : (

@@ -46,7 +46,7 @@ export function DeskChart(): ReactElement {
   const { t } = useTranslation();
   const chart = useRef<ChartHandle>(null);
   const [view, setView] = useState<ChartView>();
-  const { demo, ...shapes } = useDeskShapes(view);
+  const { demo, unplaced, ...shapes } = useDeskShapes(view);
   const point = useDesk((desk) => desk.point);
   const inForm = useDesk(({ panel }) => panel === 'driftForm');
   const everyIncident = useQueue().data?.incidents.flatMap(({ fix }) => fix ?? []) ?? [];
@@ -63,6 +63,7 @@ export function DeskChart(): ReactElement {
       />
       <View style={[styles.overlay, styles.top]}>
         <WaitingCall />
+        {unplaced && <Badge solid tone="warning" label={t('desk.chart.unplaced')} />}
         {demo && <Badge solid tone="warning" label={t('desk.chart.demo')} />}
       </View>
       <View style={styles.tools}>

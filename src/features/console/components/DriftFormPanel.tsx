@@ -26,7 +26,7 @@ export function DriftFormPanel({ incidentId, revisedId }: Props): ReactElement {
   const { t } = useTranslation();
   const words = useIncidentWords();
   const { incident } = useIncident(incidentId);
-  const form = useRescueDriftForm(incident?.fix, useRescueDrift(revisedId).data);
+  const form = useRescueDriftForm(incident, useRescueDrift(revisedId).data);
   const run = useRunDrift(incidentId);
 
   function preview(drift: DriftRun): void {

@@ -31,7 +31,7 @@ export function IncidentCard({ incident }: { incident: Incident }): ReactElement
       style={[styles.card, selected && styles.selected, selected && state === 'sent' && styles.urgent]}
     >
       <IncidentBadge incident={incident} now={now} />
-      <Text variant="strong" numberOfLines={2}>
+      <Text variant="strong">
         {format.line(
           words.title(incident),
           kind === 'sos' && aboard !== null && t('incident.aboard', { aboard }),

@@ -63,6 +63,6 @@ export function EarlierDrifts({ incidentId }: { incidentId: string | null }): Re
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: space.sm },
-  grow: { flex: 1, paddingHorizontal: space.xs },
+  grow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.xs },
   list: { gap: space.sm },
 });

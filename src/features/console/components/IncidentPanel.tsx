@@ -41,7 +41,7 @@ export function IncidentPanel({ id, onBack }: Props): ReactElement {
           <Acknowledgement incident={incident} />
           <DriftButtons incidentId={id} />
           <IncidentFacts incident={incident} detail={detail} />
-          <CentreCard advice={advice} />
+          <CentreCard remote advice={advice} />
         </>
       )}
       {error ? <Problem error={error} onRetry={retry} /> : !detail && <LoadingCards count={2} />}

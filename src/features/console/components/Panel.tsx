@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/shared/components/IconButton';
 import { Text } from '@/shared/components/Text';
-import { space, touch } from '@/shared/theme';
+import { palette, space, touch } from '@/shared/theme';
 
 interface Props {
   title: string;
@@ -49,5 +49,11 @@ const styles = StyleSheet.create({
   withBack: { paddingLeft: space.xs },
   title: { fontSize: 22, lineHeight: 28 },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
-  footer: { gap: space.sm, padding: space.lg, paddingTop: space.sm },
+  footer: {
+    gap: space.sm,
+    padding: space.lg,
+    paddingTop: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: palette.line,
+  },
 });

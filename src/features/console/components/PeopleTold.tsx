@@ -20,7 +20,9 @@ export function PeopleTold({ detail }: { detail: IncidentDetail }): ReactElement
   const { t } = useTranslation();
   const format = useFormat();
   const now = useServerNow();
-  const { contacts, vessels, fix: scene } = detail;
+  const { contacts, fix: scene } = detail;
+  const range = ({ fix }: ToldVessel): number => (fix && scene ? distanceNm(scene, fix) : Number.MAX_VALUE);
+  const vessels = [...detail.vessels].sort((a, b) => range(a) - range(b));
 
   function whereabouts({ fix }: ToldVessel): string | null {
     if (!fix || !scene) return null;

@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/shared/components/Button';
 import { Text } from '@/shared/components/Text';
 import { useFormat } from '@/shared/i18n/useFormat';
-import { space } from '@/shared/theme';
+import { palette, space } from '@/shared/theme';
 
 import { deskActions, useDesk } from '../hooks/useDesk';
 import { useQueue } from '../hooks/useQueue';
@@ -48,5 +48,11 @@ export function QueuePane(): ReactElement {
 const styles = StyleSheet.create({
   pane: { flex: 1 },
   title: { padding: space.lg, paddingBottom: space.md },
-  footer: { gap: space.sm, padding: space.lg, paddingTop: space.sm },
+  footer: {
+    gap: space.sm,
+    padding: space.lg,
+    paddingTop: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: palette.line,
+  },
 });

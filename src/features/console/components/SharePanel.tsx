@@ -78,7 +78,6 @@ export function SharePanel({ id, incidentId }: Props): ReactElement {
       }
     >
       {drift && <DriftBadges drift={drift} />}
-      <RecipientPicker incidentId={incidentId} chosen={chosen} onChange={choose} />
       <TextField
         control={form.control}
         name="message"
@@ -87,6 +86,7 @@ export function SharePanel({ id, incidentId }: Props): ReactElement {
         hint={t('rescueDrift.messageHint')}
         invalid={t('handling.tooLong', { limit: SHARE_LIMITS.messageCharacters })}
       />
+      <RecipientPicker incidentId={incidentId} chosen={chosen} onChange={choose} />
     </Panel>
   );
 }

@@ -23,6 +23,10 @@ function isStuck(channel: ChannelDelivery | null): boolean {
   return channel.state !== 'queued' || channel.problem !== null;
 }
 
+function needsResend({ delivery }: DriftShare): boolean {
+  return isStuck(delivery.mail) || isStuck(delivery.push);
+}
+
 function ShareRow({ driftId, share }: { driftId: string; share: DriftShare }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -36,7 +40,7 @@ function ShareRow({ driftId, share }: { driftId: string; share: DriftShare }): R
       lines={[name && email, format.line(words.operator(operator_name), format.when(shared_at))]}
     >
       <Problem error={resend.error} />
-      {(isStuck(delivery.mail) || isStuck(delivery.push)) && (
+      {needsResend(share) && (
         <Button
           variant="outline"
           icon={RotateCcw}
@@ -50,6 +54,7 @@ function ShareRow({ driftId, share }: { driftId: string; share: DriftShare }): R
   );
 }
 
+/** Those whom it has not reached come first. */
 export function ShareStates({ driftId }: { driftId: string }): ReactElement {
   const { t } = useTranslation();
   const { data, error, refetch } = useShares(driftId);
@@ -59,9 +64,11 @@ export function ShareStates({ driftId }: { driftId: string }): ReactElement {
       {data?.length === 0 && <Notice tone="navy" message={t('rescueDrift.notShared')} />}
       {data && data.length > 0 && (
         <RowGroup title={t('rescueDrift.sharedWith')}>
-          {data.map((share) => (
-            <ShareRow key={share.id} driftId={driftId} share={share} />
-          ))}
+          {[...data]
+            .sort((a, b) => Number(needsResend(b)) - Number(needsResend(a)))
+            .map((share) => (
+              <ShareRow key={share.id} driftId={driftId} share={share} />
+            ))}
         </RowGroup>
       )}
     </>

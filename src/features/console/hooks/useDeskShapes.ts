@@ -1,8 +1,10 @@
 import { isOpen } from '@domain/alert';
 import type { Incident } from '@domain/console';
+import { lineEnd } from '@domain/drift-course';
 
 import { useDriftShapes } from '@/features/drift';
 import { type ChartMarker, type ChartProps, type ChartView, markersInSight } from '@/shared/chart';
+import { useFormat } from '@/shared/i18n/useFormat';
 
 import { deskActions, useDesk } from './useDesk';
 import { useIncident } from './useIncident';
@@ -10,7 +12,11 @@ import { useIncidentWords } from './useIncidentWords';
 import { useQueue } from './useQueue';
 import { useRescueDrift, useRescueDrifts } from './useRescueDrifts';
 
-type DeskShapes = Required<Pick<ChartProps, 'markers' | 'lines' | 'areas' | 'fit'>> & { demo: boolean };
+type DeskShapes = Required<Pick<ChartProps, 'markers' | 'lines' | 'areas' | 'fit'>> & {
+  demo: boolean;
+  /** The incident in hand has no position, so whatever the chart shows is not its scene. */
+  unplaced: boolean;
+};
 
 function markerKind({ kind, state }: Incident, selected: boolean): ChartMarker['kind'] {
   if (!isOpen(state)) return 'ended';
@@ -20,6 +26,7 @@ function markerKind({ kind, state }: Incident, selected: boolean): ChartMarker['
 
 /** The queue's incidents in view, and of the one in hand its vessels and its drift. */
 export function useDeskShapes(view: ChartView | undefined): DeskShapes {
+  const format = useFormat();
   const words = useIncidentWords();
   const panel = useDesk((desk) => desk.panel);
   const incidentId = useDesk((desk) => desk.incidentId);
@@ -54,7 +61,11 @@ export function useDeskShapes(view: ChartView | undefined): DeskShapes {
   );
   const scene = [...(incident ? incidentMarker(incident) : []), ...vessels];
   // On this chart red is an incident, so a drift's start looks like its other hours.
-  const hours = course.markers.map((marker): ChartMarker => ({ ...marker, kind: 'time' }));
+  const hours = course.markers.map((marker, index, { length }): ChartMarker => ({
+    ...marker,
+    kind: 'time',
+    label: drift && index === length - 1 ? format.when(lineEnd(drift).t) : undefined,
+  }));
   const marked: ChartMarker[] = point ? [{ id: 'point', kind: 'waypoint', position: point }] : [];
 
   const framed = [
@@ -70,5 +81,6 @@ export function useDeskShapes(view: ChartView | undefined): DeskShapes {
       points: panel === 'driftForm' ? [] : framed,
     },
     demo: drift?.demo ?? false,
+    unplaced: incident?.fix === null,
   };
 }

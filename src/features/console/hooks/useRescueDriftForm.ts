@@ -1,4 +1,4 @@
-import type { AlertFix } from '@domain/alert';
+import type { Incident } from '@domain/console';
 import { positionTextSchema } from '@domain/coordinates';
 import type { DriftRun } from '@domain/drift';
 import type { LatLon } from '@domain/geo';
@@ -11,7 +11,7 @@ import { deskActions, useDesk } from './useDesk';
 
 /** The drift form, with its start tied to the chart: a click fills the field, and typing moves the mark. */
 export function useRescueDriftForm(
-  fix: AlertFix | null | undefined,
+  incident: Incident | undefined,
   revised: DriftRun | undefined,
 ): ReturnType<typeof useDriftForm> {
   const clicked = useDesk(({ point }) => point);
@@ -23,7 +23,11 @@ export function useRescueDriftForm(
           objectType: revised.object_type,
           hours: revised.hours,
         }
-      : { start: clicked ?? fix ?? undefined, startAt: fix?.at },
+      : {
+          start: clicked ?? incident?.fix ?? undefined,
+          startAt: incident?.fix?.at,
+          objectType: incident?.target_type === 'vessel' ? 'boat' : 'person',
+        },
   );
   const { subscribe, getValues, setValue } = form;
 

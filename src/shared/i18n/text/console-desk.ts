@@ -45,6 +45,7 @@ export const desk = defineText({
       label: 'Chart of incidents',
       centre: 'Centre the chart',
       all: 'Show all incidents',
+      unplaced: 'This incident has no position, and is not on the chart',
       demo: 'DEMO drift: not for a real search',
     },
     vitals: {
@@ -143,6 +144,7 @@ export const desk = defineText({
       label: 'Carta de incidentes',
       centre: 'Centrar la carta',
       all: 'Ver todos los incidentes',
+      unplaced: 'Este incidente no tiene posición y no está en la carta',
       demo: 'Deriva DEMO: no sirve para una búsqueda real',
     },
     vitals: {
@@ -241,6 +243,7 @@ export const desk = defineText({
       label: 'Carta de ocorrências',
       centre: 'Centrar a carta',
       all: 'Ver todas as ocorrências',
+      unplaced: 'Esta ocorrência não tem posição e não está na carta',
       demo: 'Deriva DEMO: não serve para uma busca real',
     },
     vitals: {

@@ -6,6 +6,7 @@ create table public.trips (
   ended_at timestamptz,
   interval_s integer not null default 60 check (interval_s in (15, 60, 300, 900)),
   expected_return_at timestamptz,
+  told_overdue boolean not null default false,
   aboard integer check (aboard between 1 and 999),
   -- Contact links, not accounts: a pending contact counts too.
   contact_ids uuid[] not null default '{}',

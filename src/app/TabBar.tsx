@@ -3,13 +3,18 @@ import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import { useDriftBanners } from '@/features/drift';
+import { useWatchBanners } from '@/features/family';
 import { useIncomingBanners } from '@/features/inbox';
 import { SosButton, useOwnBanners } from '@/features/sos';
 import { AlertBanners } from '@/shared/components/AlertBanners';
 import { Dock } from '@/shared/components/Dock';
 
 function OpenAlerts(): ReactElement {
-  return <AlertBanners banners={[...useOwnBanners(), ...useIncomingBanners(), ...useDriftBanners()]} />;
+  return (
+    <AlertBanners
+      banners={[...useOwnBanners(), ...useIncomingBanners(), ...useWatchBanners(), ...useDriftBanners()]}
+    />
+  );
 }
 
 export function Banners(): ReactElement {

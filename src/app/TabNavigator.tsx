@@ -1,11 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import MapIcon from 'lucide-react-native/icons/map';
+import Users from 'lucide-react-native/icons/users';
 import Waves from 'lucide-react-native/icons/waves-horizontal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRescueCentres } from '@/features/centres';
 import { DriftsScreen } from '@/features/drift';
+import { FamilyScreen } from '@/features/family';
 import { MapScreen } from '@/features/map';
 import type { TabRoutes } from '@/shared/navigation/routes';
 
@@ -30,6 +32,14 @@ export function TabNavigator(): ReactElement {
         options={{
           title: t('common.tabs.map'),
           tabBarIcon: ({ color, size }) => <MapIcon color={color} size={size} />,
+        }}
+      />
+      <Tabs.Screen
+        name="Family"
+        component={FamilyScreen}
+        options={{
+          title: t('common.tabs.family'),
+          tabBarIcon: ({ color, size }) => <Users color={color} size={size} />,
         }}
       />
       <Tabs.Screen

@@ -1,6 +1,7 @@
 import { SignInAgainScreen } from '@/features/auth';
 import { ContactsScreen } from '@/features/contacts';
 import { DriftScreen, NewDriftScreen } from '@/features/drift';
+import { TrackScreen } from '@/features/family';
 import { IncomingAlertScreen } from '@/features/inbox';
 import { PlansScreen } from '@/features/plans';
 import { OwnDetailsScreen, SettingsScreen } from '@/features/settings';
@@ -19,6 +20,7 @@ export const phoneScreens = (
     <Stack.Screen name="ReportDanger" component={ReportDangerScreen} />
     <Stack.Screen name="Report" component={ReportScreen} />
     <Stack.Screen name="IncomingAlert" component={IncomingAlertScreen} />
+    <Stack.Screen name="Track" component={TrackScreen} />
     <Stack.Screen name="NewDrift" component={NewDriftScreen} />
     <Stack.Screen name="Drift" component={DriftScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />

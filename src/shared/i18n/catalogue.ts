@@ -9,6 +9,7 @@ export { dateTime } from './text/date-time';
 export { delivery } from './text/delivery';
 export { drift } from './text/drift';
 export { errors } from './text/errors';
+export { family } from './text/family';
 export { inbox } from './text/inbox';
 export { map } from './text/map';
 export { mayday } from './text/mayday';

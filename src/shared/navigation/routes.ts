@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabRoutes = {
   Map: undefined;
+  Family: undefined;
   Drifts: undefined;
 };
 
@@ -25,6 +26,8 @@ export type Routes = {
   Report: { id: string };
   /** `unasked` when it came up by itself. */
   IncomingAlert: { id: string; unasked?: boolean };
+  /** Someone else's trip. */
+  Track: { id: string };
   /** With its start point. */
   NewDrift: { lat: number; lon: number } | undefined;
   Drift: { id: string };

@@ -1,0 +1,3 @@
+export { useWatchBanners } from './hooks/useWatchBanners';
+export { FamilyScreen } from './screens/FamilyScreen';
+export { TrackScreen } from './screens/TrackScreen';

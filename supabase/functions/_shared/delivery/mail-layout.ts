@@ -90,10 +90,19 @@ export interface MailDraft {
   subject: string;
   /** By default, the subject. */
   heading?: string;
+  /** Goes over the heading, after our name. */
+  topic?: string;
   blocks: (Block | null | undefined | false | '')[];
 }
 
-export function layOutMail({ language, tone, subject, heading = subject, blocks }: MailDraft): MailContent {
+export function layOutMail({
+  language,
+  tone,
+  subject,
+  heading = subject,
+  topic,
+  blocks,
+}: MailDraft): MailContent {
   const parts = blocks.filter((block): block is Block => Boolean(block));
   return {
     // A mail reader would decode a name that begins with "=?" into other words.
@@ -104,7 +113,7 @@ export function layOutMail({ language, tone, subject, heading = subject, blocks 
 <body style="margin:0;padding:16px;background:#FFFFFF">
 <div style="max-width:560px;margin:0 auto;color:#0C1424;font:16px/1.5 Inter,Helvetica,Arial,sans-serif;word-break:break-word">
 <div style="margin:0 0 16px;padding:20px;border-radius:16px;background:${TONES[tone]};color:${tone === 'warning' ? '#0C1424' : '#FFFFFF'}">
-<div style="font-size:14px;font-weight:700">Vigiamar</div>
+<div style="font-size:14px;font-weight:700">Vigiamar${topic ? ` · ${escapeHtml(topic)}` : ''}</div>
 <h1 style="margin:4px 0 0;font-size:24px;font-weight:800;line-height:1.2">${escapeHtml(heading)}</h1></div>
 ${parts.map(({ html }) => html).join('\n')}
 <p style="margin:0;${MUTED};font-size:13px">${DISCLAIMER[language]}</p>

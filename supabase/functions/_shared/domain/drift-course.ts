@@ -61,7 +61,7 @@ function middleOf({ t, ring }: TimedArea): DriftPoint {
   return { t, lat: (from.lat + to.lat) / 2, lon: wrapLongitude((from.lon + to.lon) / 2) };
 }
 
-/** Where to head for at `time`: the line, or the middle of the search area once the line has gone ashore. */
+/** What to search around at `time`: the line, or the middle of the search area once the line has gone ashore. */
 export function searchPointAt(course: Course, time: number): DriftPoint {
   return time > Date.parse(lineEnd(course).t)
     ? middleOf(areaAt(course, time))

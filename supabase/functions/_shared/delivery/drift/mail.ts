@@ -66,7 +66,8 @@ export async function driftMail(notice: Notice): Promise<MailContent> {
       language,
       tone: 'plain',
       subject: share.title,
-      heading: `${words.arrived}\n${driftTitle(drift, language).replace(/ h$/, '\u00a0h')}`,
+      topic: words.arrived,
+      heading: driftTitle(drift, language).replace(/ h$/, '\u00a0h'),
       blocks: [
         drift.demo && warning(`${DEMO_MARK}. ${words.demoWarning}`),
         share.message && quotation(words.message, share.message),

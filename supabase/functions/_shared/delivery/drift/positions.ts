@@ -9,15 +9,16 @@ import {
 import { DRIFT_WORDS } from '../../domain/drift-words.ts';
 import { formatLatitude, formatLongitude } from '../../domain/notation.ts';
 import { type ReaderFormat, readerFormat } from '../../domain/reader-format.ts';
-import { type Block, CELL, escapeHtml, MUTED, rows } from '../mail-layout.ts';
+import { type Block, CELL, escapeHtml, MUTED, paragraph, rows } from '../mail-layout.ts';
 import { SHARE_WORDS } from './words.ts';
 
 const ALIGNS = ['left', 'right', 'right'];
 
-function section(title: string, { text, html }: Block): Block {
+function section(title: string, ...blocks: Block[]): Block {
+  const heading = `<h2 style="margin:24px 0 0;font-size:18px;line-height:1.3">${escapeHtml(title)}</h2>`;
   return {
-    text: `${title}\n${text}`,
-    html: `<h2 style="margin:24px 0 0;font-size:18px;line-height:1.3">${escapeHtml(title)}</h2>\n${html}`,
+    text: [title, ...blocks.map(({ text }) => text)].join('\n'),
+    html: [heading, ...blocks.map(({ html }) => html)].join('\n'),
   };
 }
 
@@ -60,12 +61,12 @@ function positionsTable(drift: DriftRun, points: DriftPoint[], local: ReaderForm
 
 /** What a search is steered by. It can be plotted on a chart by a reader whose mail shows no pictures. */
 export function searchTables(drift: DriftRun, local: ReaderFormat): (Block | false)[] {
-  const { positions, pastLandfall, limits, sides } = SHARE_WORDS[local.language];
+  const { positions, pastLandfall, middles, limits, sides } = SHARE_WORDS[local.language];
   const afloat = pointsPastLandfall(drift, LISTED_HOURS);
   const [southWest, northEast] = cornersOf(drift.search_area);
   return [
     section(positions(LISTED_HOURS), positionsTable(drift, pointsEvery(drift, LISTED_HOURS), local)),
-    afloat.length > 0 && section(pastLandfall, positionsTable(drift, afloat, local)),
+    afloat.length > 0 && section(pastLandfall, paragraph(middles), positionsTable(drift, afloat, local)),
     section(
       limits,
       rows([

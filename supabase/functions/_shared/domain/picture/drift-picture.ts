@@ -36,8 +36,9 @@ function drawScale(raster: Raster, frame: Frame, format: ReaderFormat): Rectangl
 function drawCourse(raster: Raster, drift: DriftRun, format: ReaderFormat, time?: number): void {
   const frame = frameDrift(drift);
   const area = frame.spots(time === undefined ? drift.search_area : areaAt(drift, time).ring);
-  raster.fill([area.flatMap(({ x, y }) => [x, y])], INKS.amber, { opacity: 0.5, onlyOver: INKS.sea });
-  raster.fill(dashedRing(area, 1.3, 5), INKS.ochre);
+  // Amber over the sea would be the buff that nautical charts give to land.
+  raster.fill([area.flatMap(({ x, y }) => [x, y])], INKS.blue, { opacity: 0.27, onlyOver: INKS.sea });
+  raster.fill(dashedRing(area, 1.3, 5), INKS.blue);
 
   const line = frame.spots(lineUntil(drift, time ?? Infinity));
   raster.fill(stroke(line, 2.6), INKS.navy);

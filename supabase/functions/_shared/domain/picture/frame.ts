@@ -18,9 +18,9 @@ export const INKS = {
   white: [255, 255, 255],
   navy: [22, 38, 63],
   muted: [72, 86, 107],
+  blue: [22, 104, 184],
   red: [200, 30, 30],
   amber: [255, 194, 71],
-  ochre: [150, 98, 0],
 } as const satisfies Record<string, Colour>;
 
 /** Room round the drift for its labels. */

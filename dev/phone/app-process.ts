@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 
 import WebSocket from 'ws';
-import { createStore } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { SosSetup } from '@/features/sos/service/setup';
 import { createSosService, type SosService } from '@/features/sos/service/sos-service';
+import { createTripService, type TripService } from '@/features/trips/service/trip-service';
 import { createDatabase } from '@/shared/database/database';
 import type { Sql } from '@/shared/database/sql';
 import { type Clock, createClock } from '@/shared/device/clock';
@@ -17,6 +18,7 @@ import type { Connection } from '@/shared/supabase/connection';
 import { createServer } from '@/shared/supabase/server';
 import { createSession } from '@/shared/supabase/session';
 import { NO_ALERTS } from '@/store/useSosStore';
+import { NO_TRIP, type TripState } from '@/store/useTripStore';
 
 import { type Hardware, takeReading } from './hardware';
 
@@ -29,6 +31,10 @@ export interface AppProcess extends Pick<
   'clock' | 'database' | 'session' | 'auth' | 'server' | 'outbox' | 'backgroundLocation' | 'store'
 > {
   sos: SosService;
+  trips: TripService;
+  tripStore: StoreApi<TripState>;
+  /** What loading the bundle sets off. */
+  start(): Promise<void>;
   /** The system's side: `reconnect`, `foreground` (boolean) and `fixes` (DeviceFix[]). */
   system: EventEmitter;
   kill(): void;
@@ -92,6 +98,8 @@ export function startApp({ hardware, disk, trueClock, ...address }: Surroundings
     auth: createAuth(connection, session),
     server: createServer(connection, session),
     store: createStore(() => NO_ALERTS),
+    readBatteryPct: async () => hardware.batteryPct,
+    newId: randomUUID,
     onReconnect: (listener: () => void) => system.on('reconnect', listener),
     onForegroundChange: (listener: (inForeground: boolean) => void) => system.on('foreground', listener),
     backgroundLocation: shareLocation({
@@ -117,10 +125,21 @@ export function startApp({ hardware, disk, trueClock, ...address }: Surroundings
       schedule: (at) => whileAlive(() => void (hardware.reminderAt = at)),
       cancel: () => whileAlive(() => void (hardware.reminderAt = null)),
     },
-    readBatteryPct: async () => hardware.batteryPct,
     isInForeground: () => hardware.inForeground,
-    newId: randomUUID,
   });
+
+  const tripStore = createStore(() => NO_TRIP);
+  const trips = createTripService({
+    ...core,
+    outbox,
+    store: tripStore,
+    locationNotice: () => ({ title: 'Vigiamar', body: 'Trip' }),
+    reminder: {
+      schedule: (at) => whileAlive(() => void (hardware.returnReminderAt = at)),
+      cancel: () => whileAlive(() => void (hardware.returnReminderAt = null)),
+    },
+  });
+  const start = async (): Promise<void> => void (await Promise.all([sos.start(), trips.start()]));
 
   function kill(): void {
     alive = false;
@@ -128,5 +147,5 @@ export function startApp({ hardware, disk, trueClock, ...address }: Surroundings
     system.removeAllListeners();
   }
 
-  return { ...core, outbox, sos, system, kill };
+  return { ...core, outbox, sos, trips, tripStore, system, start, kill };
 }

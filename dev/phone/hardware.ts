@@ -21,6 +21,7 @@ export interface Hardware {
   /** What the app has registered with the system. */
   locationUpdates: BackgroundNeed | null;
   reminderAt: number | null;
+  returnReminderAt: number | null;
 }
 
 export function createHardware(): Hardware {
@@ -37,6 +38,7 @@ export function createHardware(): Hardware {
     keychainLocked: false,
     locationUpdates: null,
     reminderAt: null,
+    returnReminderAt: null,
   };
 }
 

@@ -12,7 +12,7 @@ import { createHardware, type Hardware, takeReading } from './hardware';
 import { openNodeSqlite } from './node-sqlite';
 import { createRadio } from './radio';
 
-/** A phone in Node: the app's real session, outbox and SOS service, on real SQLite and behind a fault proxy. */
+/** A phone in Node: the app's real session, outbox and services, on real SQLite and behind a fault proxy. */
 export interface Phone {
   /** The running app, or the last one. A launch makes a new one, so do not keep it. */
   readonly app: AppProcess;
@@ -65,7 +65,7 @@ export async function startPhone(account: Account | null, options: PhoneOptions 
     if (fix) app.system.emit('fixes', [fix]);
   });
   if (account) await app.session.replace(toSignIn(account.session, app.clock.now()));
-  await app.sos.start();
+  await app.start();
 
   function kill(): void {
     app.kill();
@@ -98,7 +98,7 @@ export async function startPhone(account: Account | null, options: PhoneOptions 
       kill();
       hardware.inForeground = where === 'foreground';
       app = startApp(surroundings);
-      return app.sos.start();
+      return app.start();
     },
     setForeground(inForeground) {
       hardware.inForeground = inForeground;

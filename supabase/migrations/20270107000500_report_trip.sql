@@ -34,8 +34,10 @@ declare
   trip public.trips := stored;
 begin
   if fix.seq > stored.last_seq then
-    select fix.seq, private.server_time(fix.at, clock), fix.lat, fix.lon, fix.accuracy_m, fix.battery_pct, sent.distance_m
-    into trip.last_seq, trip.last_fix_at, trip.last_lat, trip.last_lon, trip.last_accuracy_m, trip.last_battery_pct, trip.distance_m;
+    -- Correcting a wrong clock errs by the time in transit, which could make a later fix seem the older.
+    trip.last_fix_at := greatest(stored.last_fix_at, private.server_time(fix.at, clock));
+    select fix.seq, fix.lat, fix.lon, fix.accuracy_m, fix.battery_pct, sent.distance_m
+    into trip.last_seq, trip.last_lat, trip.last_lon, trip.last_accuracy_m, trip.last_battery_pct, trip.distance_m;
     if num_nulls(fix.at, fix.lat, fix.lon) > 0 then
       perform private.refuse(400, 'invalid_request');
     end if;

@@ -119,20 +119,78 @@ test.each([
   expect(await phone.records()).toMatchObject([ANCHORAGE]);
 });
 
-test('beside a trip, the SOS quickens the one stream of fixes and leaves it running', async () => {
-  const onFixes = jest.fn().mockRejectedValue(new Error('The trip could not store a fix'));
-  const need = async () => ({ intervalMs: 900_000, notice: { title: 'Trip', body: 'Under way' } });
-  phone.backgroundLocation.join({ need, onFixes });
-  await phone.backgroundLocation.review();
-  await pressAndPocket(phone);
-  expect(phone.fakeGps.updates.options.timeInterval).toBe(5000);
-  await phone.float(20);
-  expect(phone.phase()).toBe('sent');
-  expect(onFixes).toHaveBeenCalledTimes(5);
+describe('on a trip', () => {
+  const everySo = (seconds, last) => Array.from({ length: last / seconds + 1 }, (_, n) => n * seconds);
 
-  await phone.setLocked(false);
-  phone.sos.imSafe();
-  await until('the trip’s own interval', () => phone.fakeGps.updates.options.timeInterval === 900_000);
+  test.each([15, 60, 300])(
+    'check 7: locked for 10 minutes at anchor, it records every %i s',
+    async (intervalS) => {
+      await phone.beginTrip({ intervalS });
+      expect(phone.fakeGps.updates.options.timeInterval).toBe(intervalS * 1000);
+      await phone.setLocked(true);
+      await phone.fix();
+      await phone.float(600);
+
+      const times = everySo(intervalS, 600);
+      expect(await phone.recorded()).toEqual(times);
+      expect(await phone.track()).toMatchObject(
+        times.map((_, n) => ({ seq: n + 1, ...ANCHORAGE, battery_pct: 64 })),
+      );
+    },
+  );
+
+  test('killed and woken by a fix, locked and with an expired token, it carries on recording', async () => {
+    await phone.beginTrip();
+    await phone.fix();
+    await phone.setLocked(true);
+    phone.sleep(7200);
+    phone.restart();
+    await phone.fix(ADRIFT);
+    await phone.float(60, ADRIFT);
+
+    expect(await phone.recorded()).toEqual([0, 7200, 7260]);
+    expect(await phone.track()).toMatchObject([ANCHORAGE, ADRIFT, ADRIFT]);
+  });
+
+  test('the system holds a reminder for the return time, which moves with it and goes at the end', async () => {
+    phone.showLanguage('pt');
+    await phone.beginTrip({ returnAt: Date.now() + 3_600_000 });
+    expect(phone.reminders()).toMatchObject([
+      { content: { title: 'Já regressou?' }, trigger: { seconds: 3600 } },
+    ]);
+    await phone.trips.setReturn(Date.now() + 7_200_000);
+    expect(phone.reminders()).toMatchObject([{ trigger: { seconds: 7200 } }]);
+
+    await phone.trips.end();
+    expect([phone.reminders(), phone.fakeGps.updates]).toEqual([[], null]);
+  });
+
+  test('an SOS quickens the one stream of fixes, and its end leaves the trip recording', async () => {
+    await phone.beginTrip({ aboard: 3 });
+    await pressAndPocket(phone);
+    expect(phone.fakeGps.updates.options.timeInterval).toBe(5000);
+    await phone.float(60);
+    expect(await phone.records()).toMatchObject([{ state: 'sent', aboard: 3 }]);
+
+    await phone.setLocked(false);
+    phone.sos.imSafe();
+    await until('the trip’s own interval', () => phone.fakeGps.updates.options.timeInterval === 60_000);
+    await phone.setLocked(true);
+    await phone.float(60);
+    expect(await phone.recorded()).toEqual([0, 60, 120]);
+  });
+
+  test('ending the trip leaves an SOS reporting', async () => {
+    await phone.beginTrip();
+    await phone.fix();
+    await phone.pressSos();
+    await phone.trips.end();
+    await phone.setLocked(true);
+    await phone.float(80, ADRIFT);
+
+    expect([phone.tries(), await phone.recorded()]).toEqual([[20, 80], [0]]);
+    expect(await phone.records()).toMatchObject([ADRIFT]);
+  });
 });
 
 test('battery −1, a fix at 0° 0° and one with an absurd date are left out, and the SOS goes', async () => {

@@ -12,6 +12,7 @@ jest.mock('expo', () => ({ registerRootComponent: () => {} }));
 // Leaves out the screens, which take most of the time to compile.
 jest.mock('@/app/App', () => ({}));
 jest.mock('@/features/sos', () => jest.requireActual('@/features/sos/service'));
+jest.mock('@/features/trips', () => jest.requireActual('@/features/trips/service'));
 
 export const ANCHORAGE = { lat: 42.25, lon: -9.5 };
 
@@ -46,7 +47,8 @@ function loadBundle() {
     ...fake('react-native-community__netinfo'),
     ...fake('app-state'),
     ...jest.requireActual('@/features/sos/service'),
-    ...jest.requireActual('@/shared/device/background-location'),
+    ...jest.requireActual('@/features/trips/service'),
+    ...jest.requireActual('@/shared/database'),
     ...jest.requireActual('@/shared/device/siren'),
     ...jest.requireActual('@/shared/supabase/client'),
     ...jest.requireActual('@/shared/i18n/shown-language'),
@@ -94,6 +96,19 @@ export async function handset() {
       link.exchanges.filter(({ line }) => ALERT_REQUESTS.test(line)).map(({ at }) => (at - start) / 1000),
     reminders: () => [...phone.fakeNotifications.scheduled.values()],
     records: () => sql('select * from alerts where user_id = $1', [mariner.id]),
+
+    beginTrip: (plan = {}) =>
+      phone.trips.begin({ contactIds: [], intervalS: 60, returnAt: null, aboard: null, ...plan }),
+    /** The fixes that the server has. */
+    track: () =>
+      sql('select f.* from fixes f join trips t on t.id = f.trip_id where t.user_id = $1 order by f.id', [
+        mariner.id,
+      ]),
+    /** When each fix in SQLite was taken, in seconds from the start. */
+    recorded: async () =>
+      (await phone.database.all('SELECT recorded_at FROM trip_fixes ORDER BY seq')).map(
+        ({ recorded_at }) => (recorded_at - start) / 1000,
+      ),
   };
   await phone.auth.signInWithPassword(mariner.email, mariner.password);
   return phone;

@@ -22,3 +22,4 @@ export { sea } from './text/sea';
 export { settings } from './text/settings';
 export { sos } from './text/sos';
 export { testSos } from './text/test-sos';
+export { trip } from './text/trip';

@@ -11,6 +11,7 @@ import { outbox } from '@/shared/outbox';
 import { auth, server, session } from '@/shared/supabase/client';
 import { usePositionStore } from '@/store/usePositionStore';
 import { useSosStore } from '@/store/useSosStore';
+import { useTripStore } from '@/store/useTripStore';
 
 import { createSosService } from './sos-service';
 
@@ -47,5 +48,6 @@ export const sos = createSosService({
 });
 
 usePositionStore.subscribe(({ fix }) => sos.takeFix(fix));
+useTripStore.subscribe(({ trip }) => sos.setAboard(trip?.aboard ?? null));
 
 export const startSos = sos.start;

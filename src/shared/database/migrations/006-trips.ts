@@ -11,7 +11,7 @@ export const trips = `
     recording TEXT
   );
   CREATE INDEX trips_by_start ON trips (account_id, started_at);
-  CREATE INDEX trips_being_recorded ON trips (account_id) WHERE ended_at IS NULL AND recording IS NOT NULL;
+  CREATE INDEX trips_recorded_here ON trips (account_id) WHERE recording IS NOT NULL;
 
   CREATE TABLE trip_fixes (
     account_id TEXT NOT NULL,

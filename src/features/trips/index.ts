@@ -1,0 +1,1 @@
+export { startTrips } from './service';

@@ -1,0 +1,44 @@
+import type { LocationHolder } from '@/shared/device/location-sharing';
+
+import { createFixDater } from './fix-times';
+import type { TripSetup } from './setup';
+import { thin, withFix } from './track-rules';
+import type { TripBook } from './trip-book';
+import type { Uplink } from './uplink';
+
+/** The trip's share of the phone's one stream of background fixes. */
+export function createRecorder(setup: TripSetup, book: TripBook, uplink: Uplink): LocationHolder {
+  const { clock, store } = setup;
+  const onPhoneClock = createFixDater();
+  let heardAt = -Infinity;
+
+  return {
+    async need() {
+      const { loaded, trip } = store.getState();
+      // Waiting for the disk here would hold up the updates that an SOS asks for.
+      if (!loaded) throw new Error('The trip has not been read yet');
+      return trip && { intervalMs: trip.intervalS * 1000, notice: setup.locationNotice() };
+    },
+
+    onFixes(batch) {
+      const fixes = onPhoneClock(batch, clock.now());
+      return book.inTurn(async (trip) => {
+        if (!trip) return;
+        const due = thin(trip, fixes, heardAt, clock.now());
+        heardAt = fixes.at(-1)?.at ?? heardAt;
+        if (due.length === 0) return;
+
+        const batteryPct = await setup.readBatteryPct();
+        const first = (trip.lastFix?.seq ?? 0) + 1;
+        const kept = due.map((fix, index) => ({ ...fix, seq: first + index, batteryPct }));
+        try {
+          await uplink.saveFixes(kept.reduce(withFix, trip), kept);
+          store.setState({ diskRefused: false });
+        } catch (error) {
+          store.setState({ diskRefused: true });
+          throw error;
+        }
+      });
+    },
+  };
+}

@@ -52,9 +52,5 @@ begin
   );
 end $$;
 
-create function public.alert_timeline(alert_id uuid) returns jsonb
-language sql stable security definer set search_path = ''
-return (select private.timeline_json(a) from private.own_alert(alert_id) a);
-
-revoke all on function public.alert_status, public.alert_timeline from public, anon, authenticated;
-grant execute on function public.alert_status, public.alert_timeline to authenticated;
+revoke all on function public.alert_status from public, anon, authenticated;
+grant execute on function public.alert_status to authenticated;

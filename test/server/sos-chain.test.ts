@@ -113,7 +113,8 @@ describe('an SOS', () => {
       contacts: [{ delivery: { state: 'opened' } }, { delivery: { state: 'sent' } }],
       vessels: { opened: 1 },
     });
-    expect(timelineSchema.parse(await rpc(mariner, 'alert_timeline', { alert_id: sos.id }))).toMatchObject([
+    const { parts } = await rpc(mariner, 'read_logbook', { section: 'alerts' });
+    expect(timelineSchema.parse(parts[0].entries.find(({ id }) => id === sos.id).timeline)).toMatchObject([
       { kind: 'raised' },
       { kind: 'received' },
       { kind: 'told', details: { contacts: 2, vessels: 1 } },

@@ -25,6 +25,8 @@ export const REFUSAL_CODES = [
   'alert_open',
   'too_many_recipients',
   'recipient_gone',
+  'waypoints_not_in_plan',
+  'too_many_waypoints',
   ...DRIFT_REFUSALS,
   ...SEA_REFUSALS,
 ] as const;

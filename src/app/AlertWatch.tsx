@@ -3,6 +3,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 
 import { useDriftWatch } from '@/features/drift';
 import { useInboxWatch } from '@/features/inbox';
+import { useLogbookWatch } from '@/features/logbook';
 import { useSosWatch } from '@/features/sos';
 
 function OwnAlerts(): null {
@@ -15,12 +16,17 @@ function IncomingAlerts(): null {
   return null;
 }
 
+function Logbook(): null {
+  useLogbookWatch();
+  return null;
+}
+
 function SharedDrifts(): null {
   useDriftWatch();
   return null;
 }
 
-/** Brings alerts to the front and fetches shared drifts. A crash in one leaves the others, and the SOS button. */
+/** Brings alerts to the front, and fetches drifts and the logbook. A crash in one leaves the rest of the app. */
 export function AlertWatch(): ReactElement {
   return (
     <>
@@ -32,6 +38,9 @@ export function AlertWatch(): ReactElement {
       </ErrorBoundary>
       <ErrorBoundary fallback={null}>
         <SharedDrifts />
+      </ErrorBoundary>
+      <ErrorBoundary fallback={null}>
+        <Logbook />
       </ErrorBoundary>
     </>
   );

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import MapIcon from 'lucide-react-native/icons/map';
 import Users from 'lucide-react-native/icons/users';
 import Waves from 'lucide-react-native/icons/waves-horizontal';
@@ -8,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useRescueCentres } from '@/features/centres';
 import { DriftsScreen } from '@/features/drift';
 import { FamilyScreen } from '@/features/family';
+import { LogbookScreen } from '@/features/logbook';
 import { MapScreen } from '@/features/map';
 import type { TabRoutes } from '@/shared/navigation/routes';
 
@@ -48,6 +50,14 @@ export function TabNavigator(): ReactElement {
         options={{
           title: t('common.tabs.drift'),
           tabBarIcon: ({ color, size }) => <Waves color={color} size={size} />,
+        }}
+      />
+      <Tabs.Screen
+        name="Logbook"
+        component={LogbookScreen}
+        options={{
+          title: t('common.tabs.logbook'),
+          tabBarIcon: ({ color, size }) => <BookOpen color={color} size={size} />,
         }}
       />
     </Tabs.Navigator>

@@ -3,9 +3,11 @@ import { ContactsScreen } from '@/features/contacts';
 import { DriftScreen, NewDriftScreen } from '@/features/drift';
 import { TrackScreen } from '@/features/family';
 import { IncomingAlertScreen } from '@/features/inbox';
+import { LoggedAlertScreen, LoggedTripScreen } from '@/features/logbook';
 import { PlansScreen } from '@/features/plans';
 import { OwnDetailsScreen, SettingsScreen } from '@/features/settings';
 import { MaydayScreen, ReportDangerScreen, ReportScreen, SosScreen, TestSosScreen } from '@/features/sos';
+import { EditWaypointScreen, NewWaypointScreen, WaypointScreen } from '@/features/waypoints';
 
 import { Home } from './Home';
 import { Stack } from './stack';
@@ -23,6 +25,11 @@ export const phoneScreens = (
     <Stack.Screen name="Track" component={TrackScreen} />
     <Stack.Screen name="NewDrift" component={NewDriftScreen} />
     <Stack.Screen name="Drift" component={DriftScreen} />
+    <Stack.Screen name="LoggedTrip" component={LoggedTripScreen} />
+    <Stack.Screen name="LoggedAlert" component={LoggedAlertScreen} />
+    <Stack.Screen name="NewWaypoint" component={NewWaypointScreen} />
+    <Stack.Screen name="Waypoint" component={WaypointScreen} />
+    <Stack.Screen name="EditWaypoint" component={EditWaypointScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="OwnDetails" component={OwnDetailsScreen} />
     <Stack.Screen name="Contacts" component={ContactsScreen} />

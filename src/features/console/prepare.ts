@@ -5,7 +5,6 @@ import { clock } from '@/shared/device/clock';
 import { addText } from '@/shared/i18n';
 import { desk } from '@/shared/i18n/text/console-desk';
 import { rescueDrift } from '@/shared/i18n/text/console-drift';
-import { incidentLog } from '@/shared/i18n/text/console-events';
 import { handling } from '@/shared/i18n/text/console-handling';
 import { incident } from '@/shared/i18n/text/console-incident';
 
@@ -15,7 +14,6 @@ declare module '@/shared/i18n' {
   interface Vocabulary {
     desk: typeof desk.en;
     incident: typeof incident.en;
-    incidentLog: typeof incidentLog.en;
     handling: typeof handling.en;
     rescueDrift: typeof rescueDrift.en;
   }
@@ -23,7 +21,7 @@ declare module '@/shared/i18n' {
 
 /** Runs once, before the console draws or asks the server anything. */
 export function prepareConsole(): void {
-  addText({ desk, incident, incidentLog, handling, rescueDrift });
+  addText({ desk, incident, handling, rescueDrift });
   keepIncidentInAddress();
   // Chrome slows a hidden tab's timers to one tick a minute, and leaves a worker's alone.
   timeoutManager.setTimeoutProvider<number>({

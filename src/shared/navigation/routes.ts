@@ -5,6 +5,7 @@ export type TabRoutes = {
   Map: undefined;
   Family: undefined;
   Drifts: undefined;
+  Logbook: undefined;
 };
 
 export type Routes = {
@@ -31,6 +32,11 @@ export type Routes = {
   /** With its start point. */
   NewDrift: { lat: number; lon: number } | undefined;
   Drift: { id: string };
+  LoggedTrip: { id: string };
+  LoggedAlert: { id: string };
+  NewWaypoint: { lat: number; lon: number } | undefined;
+  Waypoint: { id: string };
+  EditWaypoint: { id: string };
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 };
 

@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LayersButton, SeaPanel, useSeaLayers } from '@/features/sea';
+import { PassagePanel, useWaypointShapes } from '@/features/waypoints';
 import { Chart, type ChartHandle } from '@/shared/chart';
 import { IconButton } from '@/shared/components/IconButton';
 import { space } from '@/shared/theme';
@@ -26,6 +27,7 @@ export function MapScreen(): ReactElement {
   const focused = useIsFocused();
   const fix = useOwnFix(focused);
   const sea = useSeaLayers(focused);
+  const waypoints = useWaypointShapes(fix);
   const [tapped, setTapped] = useState<LatLon | null>(null);
   return (
     <View style={styles.screen}>
@@ -34,8 +36,17 @@ export function MapScreen(): ReactElement {
         accessibilityLabel={t('map.chart')}
         own={fix}
         overlays={sea.overlays}
-        markers={tapped ? [{ id: 'tapped', kind: 'time', position: tapped, selected: true }] : []}
-        onViewChange={sea.onViewChange}
+        markers={
+          tapped
+            ? [...waypoints.markers, { id: 'tapped', kind: 'time', position: tapped, selected: true }]
+            : waypoints.markers
+        }
+        lines={waypoints.lines}
+        {...waypoints.framing}
+        onViewChange={(view) => {
+          sea.onViewChange(view);
+          waypoints.onViewChange(view);
+        }}
         onPress={setTapped}
       />
       <View style={[styles.top, { top: insets.top + space.lg }]}>
@@ -68,6 +79,7 @@ export function MapScreen(): ReactElement {
         </View>
       </View>
       <View style={styles.foot}>
+        {waypoints.destination && <PassagePanel destination={waypoints.destination} own={fix} />}
         <SeaPanel sea={sea} />
       </View>
       {tapped && <PointSheet position={tapped} onClose={() => setTapped(null)} />}

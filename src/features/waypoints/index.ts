@@ -1,0 +1,9 @@
+export { PassagePanel } from './components/PassagePanel';
+export { WaypointCard } from './components/WaypointCard';
+export { WaypointLimit } from './components/WaypointLimit';
+export { useWaypoints } from './hooks/useWaypoints';
+export { useWaypointShapes } from './hooks/useWaypointShapes';
+export { EditWaypointScreen } from './screens/EditWaypointScreen';
+export { NewWaypointScreen } from './screens/NewWaypointScreen';
+export { WaypointScreen } from './screens/WaypointScreen';
+export { waypointBook } from './service';

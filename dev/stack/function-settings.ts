@@ -6,6 +6,7 @@ import { localUrl, ports } from './ports';
 
 export const SWEEP_SECRET = 'local-sweep-secret';
 export const PUSH_GATEWAY_SECRET = 'local-push-gateway-secret';
+export const BILLING_WEBHOOK_SECRET = btoa('local-billing-webhook-secret');
 
 /** Points the functions at the local senders, in the file where the Supabase CLI looks for their secrets. */
 export function writeFunctionSettings(host: string): void {
@@ -17,6 +18,7 @@ export function writeFunctionSettings(host: string): void {
     PUSH_GATEWAY_SECRET,
     PUSH_IOS_TOPIC: 'org.example.vigiamar',
     SWEEP_SECRET,
+    BILLING_WEBHOOK_SECRET,
     APP_URL: localUrl(app),
   };
   const lines = Object.entries(settings).map(([name, value]) => `${name}="${value}"\n`);

@@ -1,7 +1,8 @@
+export { buyPlan, changeSubscription, setStoreMode } from '../billing/remote';
 export * from './accounts';
 export * from './clients';
 export { sql, withConnection } from './database';
-export { PUSH_GATEWAY_SECRET, SWEEP_SECRET } from './function-settings';
+export { BILLING_WEBHOOK_SECRET, PUSH_GATEWAY_SECRET, SWEEP_SECRET } from './function-settings';
 export * from './people';
 export * from './senders/remote';
 export { localSupabase } from './state';

@@ -1,3 +1,4 @@
+import { serveStore } from '../billing/server';
 import { serviceClient } from './clients';
 import { closeDatabase } from './database';
 import { writeFunctionSettings } from './function-settings';
@@ -61,18 +62,21 @@ export async function startSupabase({ wipe }: StackOptions): Promise<RunningStac
   return { stop };
 }
 
-/** Supabase, with the SMTP server and the push fake that its functions send to. */
+/** Supabase, with the SMTP server and the push fake that its functions send to, and the fake store. */
 export async function startStack(options: StackOptions): Promise<RunningStack> {
   // The senders' ports are taken first, so that a second run is refused before it can wipe the first's data.
   const senders = await startSenders();
-  const supabase = await startSupabase(options).catch(async (error: unknown) => {
-    await senders.stop();
+  const stops = [senders.stop];
+  async function stop(): Promise<void> {
+    await closeDatabase();
+    await Promise.all(stops.map((stopPart) => stopPart()));
+  }
+  try {
+    stops.push((await serveStore()).close);
+    stops.push((await startSupabase(options)).stop);
+  } catch (error) {
+    await stop();
     throw error;
-  });
-  return {
-    async stop() {
-      await closeDatabase();
-      await Promise.all([supabase.stop(), senders.stop()]);
-    },
-  };
+  }
+  return { stop };
 }

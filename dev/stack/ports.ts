@@ -16,6 +16,8 @@ export interface Ports {
   app: number;
   /** The page that shows those messages. */
   messages: number;
+  /** The fake store, and the page that controls it. */
+  store: number;
 }
 
 export function ports(): Ports {
@@ -24,7 +26,7 @@ export function ports(): Ports {
     throw new Error('Set VIGIAMAR_PORT to a port between 1024 and 65500, or leave it unset.');
   }
   const app = base === DEMO_BASE_PORT ? METRO_PORT : base + 12;
-  return { supabase: base, smtp: base + 10, senders: base + 11, app, messages: base + 13 };
+  return { supabase: base, smtp: base + 10, senders: base + 11, app, messages: base + 13, store: base + 14 };
 }
 
 export function localUrl(port: number): string {

@@ -15,10 +15,12 @@ test('the doctor passes each part that works, and sends nothing', async () => {
   const operator = await createOperator();
   await Promise.all([queueOf(operator), sweep()]);
   const pushed = (await pushesTo()).length;
+  vi.stubEnv('BILLING_ADAPTER', 'src/features/plans/service/no-billing.ts');
   const { stdout } = await runOps('doctor');
 
   for (const part of ['Database', 'Functions', 'Secrets', 'Mail', 'Push', 'Sign-in', 'Sweep', 'Operators'])
     expect(stdout).toMatch(new RegExp(`^ok +${part} `, 'm'));
+  expect(stdout).toMatch(/^ok +Billing /m);
   expect([await mailTo(operator.email), (await pushesTo()).length]).toEqual([[], pushed]);
 });
 
@@ -30,6 +32,7 @@ test('the doctor names everything that is missing in one run, and fails', async 
   await breakSender('mail', { mode: 'down' });
   await breakSender('push', { mode: 'down' });
   vi.stubEnv('EXPO_PUBLIC_SUPABASE_KEY', 'sb_publishable_of_another_project');
+  vi.stubEnv('BILLING_ADAPTER', 'billing/missing.ts');
   const { code, stdout } = await runOps('doctor');
 
   expect(code).toBe(1);
@@ -39,6 +42,7 @@ test('the doctor names everything that is missing in one run, and fails', async 
   expect(stdout).toMatch(/^problem +Sign-in +EXPO_PUBLIC_SUPABASE_KEY/m);
   expect(stdout).toMatch(/^problem +Sweep +It has never run/m);
   expect(stdout).toMatch(/^problem +Operators .*operator add EMAIL/m);
+  expect(stdout).toMatch(/^problem +Billing +BILLING_ADAPTER names billing\/missing.ts/m);
 });
 
 test("the doctor says when the secret key is not the project's", async () => {

@@ -1,3 +1,4 @@
+import { billingWebhook } from '../_shared/billing.ts';
 import { checkGateway } from '../_shared/delivery/gorush.ts';
 import { openMailer, pushGateway } from '../_shared/delivery/senders.ts';
 import { FUNCTION_SECRETS, type FunctionsCheckup } from '../_shared/domain/checkup.ts';
@@ -20,6 +21,13 @@ serve({
       checkGateway(pushGateway()),
       serviceClient().rpc('database_checkup'),
     ]);
-    return { unset: FUNCTION_SECRETS.filter((name) => !setting(name)), database: !error, mail, push };
+    const webhook = billingWebhook();
+    return {
+      unset: FUNCTION_SECRETS.filter((name) => !setting(name)),
+      database: !error,
+      mail,
+      push,
+      billing: typeof webhook === 'string' ? webhook : 'ok',
+    };
   },
 });

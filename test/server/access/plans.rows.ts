@@ -15,3 +15,7 @@ export const rpcs = {
   load_subscription: { allowed: ['owner'], shows: () => 'pro_m' },
   record_billing_event: { args: ({ owner }) => ({ event: billingEvent(owner) }), allowed: [] },
 };
+
+export const functions = {
+  'POST billing': { body: ({ owner }) => billingEvent(owner), allowed: [] },
+};

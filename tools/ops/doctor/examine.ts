@@ -1,7 +1,9 @@
 import { openSea } from '../../../supabase/functions/_shared/sea/store.ts';
+import { readBillingAdapter } from '../../billing-adapter';
 import { createNodeClient } from '../../node-client';
 import { readPublicSettings } from '../../public-settings';
 import { serverSettings } from '../server';
+import { judgeBilling } from './billing';
 import { examineDatabase, judgeCentres, judgeMigrations, judgeOperators, judgeSweep } from './database';
 import { type Finding, problem } from './finding';
 import {
@@ -42,6 +44,7 @@ export async function examineServer(): Promise<(Finding & { part: string })[]> {
     Operators: () => judgeOperators(database),
     Centres: () => judgeCentres(database),
     'Sea data': async () => judgeSeaData((await openSea(server)).grids, Date.now()),
+    Billing: async () => judgeBilling((await inside).billing, readBillingAdapter(process.env)),
   };
   return Promise.all(
     Object.entries(checks).map(async ([part, check]) => {

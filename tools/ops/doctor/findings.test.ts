@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { createNodeClient } from '../../node-client';
+import { judgeBilling } from './billing';
 import { examineDatabase, judgeSweep } from './database';
 import { checkFunctions, judgeSecrets, judgeSender, MAIL_FINDINGS } from './functions';
 import { judgeSeaData } from './sea';
@@ -49,6 +50,16 @@ test.each([
   });
   expect(text).toContain('It last ran at 2027-01-07T05:00Z.');
   expect(text).toContain(advice);
+});
+
+test.each([
+  ['unset', null, 'warning', 'purchases are unavailable'],
+  ['ok', null, 'warning', 'purchases are unavailable'],
+  ['unset', 'billing/store.ts', 'problem', 'Set BILLING_WEBHOOK_SECRET'],
+  ['bad_secret', null, 'problem', 'not base64'],
+  ['ok', 'billing/store.ts', 'ok', 'billing/store.ts'],
+])('billing whose secret is %s, with the adapter %s', (secret, adapter, level, words) => {
+  expect(judgeBilling(secret, adapter)).toEqual({ level, text: expect.stringContaining(words) });
 });
 
 const forecast = (field, days, demo = false) => ({

@@ -13,7 +13,7 @@ export const databaseCheckupSchema = z.object({
 });
 export type DatabaseCheckup = z.infer<typeof databaseCheckupSchema>;
 
-/** Every secret that a full service needs. */
+/** Every secret that a full service needs. Billing's is optional. */
 export const FUNCTION_SECRETS = [
   'SWEEP_SECRET',
   'SMTP_URL',
@@ -30,5 +30,6 @@ export const functionsCheckupSchema = z.object({
   database: z.boolean(),
   mail: z.enum(['ok', 'unset', 'bad_url', 'login_refused', 'unreachable']),
   push: z.enum(['ok', 'unset', 'secret_refused', 'unprotected', 'not_gorush', 'unreachable']),
+  billing: z.enum(['ok', 'unset', 'bad_secret']),
 });
 export type FunctionsCheckup = z.infer<typeof functionsCheckupSchema>;

@@ -5,6 +5,7 @@ import { Command } from 'commander';
 import { loadSettingsFile, runCommand } from '../tools/command-line';
 import { type PublicSettings, readPublicSettings } from '../tools/public-settings';
 import { startAppServer } from './app-server';
+import { fakeStoreSettings, storeUrl } from './billing/remote';
 import { seedCast } from './demo/cast';
 import { DEMO_STEPS } from './demo/steps';
 import { interruption } from './interruption';
@@ -31,7 +32,7 @@ function ownServer(): PublicSettings | null {
 async function startLocalServer(reset: boolean): Promise<PublicSettings> {
   stopAtEnd((await startStack({ wipe: reset ? 'always' : 'never' })).stop);
   const { url, publishableKey } = localSupabase();
-  return { EXPO_PUBLIC_SUPABASE_URL: url, EXPO_PUBLIC_SUPABASE_KEY: publishableKey };
+  return { EXPO_PUBLIC_SUPABASE_URL: url, EXPO_PUBLIC_SUPABASE_KEY: publishableKey, ...fakeStoreSettings() };
 }
 
 /** Seeds and runs the demo, and gives the directions to it. */
@@ -50,6 +51,7 @@ async function startDemo(): Promise<string> {
     ['Nearby vessel', `http://vessel.localhost:${app}`, cast.vessel.email],
     ['Console', `${localUrl(app)}/console`, cast.operator.email],
     ['Messages', localUrl(messages), 'pushes, mail and sign-in codes'],
+    ['Fake store', storeUrl(), 'makes purchases cancel, fail or lapse'],
   ];
   return [
     ...rows.map(([name, address, note]) => `  ${name.padEnd(15)}${address.padEnd(33)}${note}`),

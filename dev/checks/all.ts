@@ -1,5 +1,6 @@
 import { runCommand } from '../../tools/command-line';
 import { requireChromium } from './chromium';
+import { RELEASE_BUNDLES, RELEASE_IN_BROWSER } from './release-steps';
 import { type Outcome, report, runInTurn, runStep, type Step, withSupabase } from './steps';
 
 function script(name: string, npmScript: string, ...args: string[]): Step {
@@ -21,10 +22,10 @@ const WITHOUT_SERVER = [
   script('Types', 'types'),
   script('Rules and tools', 'test:unit'),
   script('The app under the iOS and Android presets', 'test:app'),
-  script('Release bundles', 'test:release'),
+  RELEASE_BUNDLES,
 ];
 
-/** Two lanes, one for each core: what needs the one server, and everything else. */
+/** Two lanes, one for each core: what needs the one server, and everything else. The last step needs both. */
 async function runLanes(): Promise<Outcome[]> {
   const first = [runStep(WEB_EXPORT), runInTurn(SERVER)];
   const outcomes = await Promise.all([
@@ -32,7 +33,7 @@ async function runLanes(): Promise<Outcome[]> {
     Promise.all(first).then(() => runInTurn(BROWSER)),
     first[0].then(() => runInTurn(WITHOUT_SERVER.map((step) => ({ ...step, yields: true })))),
   ]);
-  return outcomes.flat();
+  return [...outcomes.flat(), await runStep(RELEASE_IN_BROWSER)];
 }
 
 runCommand(async () => {

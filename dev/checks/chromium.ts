@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
-import { SUPABASE_TEST_HOST } from './test-build';
+import { STORE_TEST_HOST, SUPABASE_TEST_HOST } from './test-build';
 import { LOOPBACK, ports } from '../stack/ports';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
@@ -9,14 +9,17 @@ const onPath = NAMES.flatMap((name) =>
   (process.env.PATH ?? '').split(delimiter).map((bin: string) => join(bin, name)),
 );
 
+const HOST_RULES = [
+  `MAP ${SUPABASE_TEST_HOST} ${LOOPBACK}:${ports().supabase}`,
+  `MAP ${STORE_TEST_HOST} ${LOOPBACK}:${ports().store}`,
+  // No other name resolves, so a page that needed an outside host would fail its test.
+  'MAP * ~NOTFOUND',
+  `EXCLUDE ${LOOPBACK}`,
+];
+
 export const launchOptions = {
   executablePath: (process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : onPath).find(existsSync),
-  args: [
-    '--disable-gpu',
-    '--disable-quic',
-    // No other name resolves, so a page that needed an outside host would fail its test.
-    `--host-resolver-rules=MAP ${SUPABASE_TEST_HOST} ${LOOPBACK}:${ports().supabase}, MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK}`,
-  ],
+  args: ['--disable-gpu', '--disable-quic', `--host-resolver-rules=${HOST_RULES.join(', ')}`],
 };
 
 export function requireChromium(): void {

@@ -11,21 +11,23 @@ import { startStack } from '../../dev/stack/lifecycle';
 import { listen } from '../../dev/stack/listen';
 import { ports } from '../../dev/stack/ports';
 
-/** Serves the release export as an operator would: plain files, copied out of the checkout. */
-export async function serveExport() {
-  const built = await testBuild();
+/** Serves an export as an operator would: plain files, copied out of the checkout. */
+export async function serveExport(build = testBuild) {
+  const built = await build();
   const site = mkdtempSync(join(tmpdir(), 'vigiamar-site-'));
   cpSync(built, site, { recursive: true });
   const server = await listen(createServer(sirv(site, { single: true, etag: true })), ports().app);
   return () => server.close().then(() => rmSync(site, { recursive: true }));
 }
 
-export default async function setup() {
+export async function serveWithStack(build: () => Promise<string>) {
   requireChromium();
   const stack = await startStack({ wipe: 'if-stopped' });
-  const stopServing = await serveExport().catch(async (error) => {
+  const stopServing = await serveExport(build).catch(async (error) => {
     await stack.stop();
     throw error;
   });
   return () => Promise.all([stopServing(), stack.stop()]);
 }
+
+export default () => serveWithStack(testBuild);

@@ -3,15 +3,12 @@ import { text } from 'node:stream/consumers';
 
 import { beforeAll, describe, expect, test } from 'vitest';
 
-import { testSettings } from '../../dev/checks/test-build';
-import { PUSH_GATEWAY_SECRET, SWEEP_SECRET, TEST_PASSWORD } from '../../dev/stack';
+import { RELEASE, STORE_TEST_HOST, testSettings } from '../../dev/checks/test-build';
+import { BILLING_WEBHOOK_SECRET, PUSH_GATEWAY_SECRET, SWEEP_SECRET, TEST_PASSWORD } from '../../dev/stack';
 import { packages } from '../../package-lock.json';
 import { PLATFORMS } from '../../tools/build/export-app';
-import { PROJECT_ROOT } from '../../tools/command-line';
 import { spawnExpo } from '../../tools/expo-cli';
 import { build, modulesIn, textsIn } from '../support/release';
-
-const RELEASE = join(PROJECT_ROOT, '.cache/export/release');
 
 /** What an operator's shell or .env may hold while they build. */
 const SECRETS = {
@@ -19,8 +16,9 @@ const SECRETS = {
   SMTP_URL: 'smtps://mailer:kept-from-the-app@mail.example.org:465',
   PUSH_GATEWAY_SECRET,
   SWEEP_SECRET,
+  BILLING_WEBHOOK_SECRET,
 };
-const DEMO_TEXTS = [TEST_PASSWORD, 'mariner@example.org', 'Demo trawler', 'DEMO (generated'];
+const DEMO_TEXTS = [TEST_PASSWORD, 'mariner@example.org', 'Demo trawler', 'DEMO (generated', STORE_TEST_HOST];
 
 const PRODUCT = /^(index\.ts$|src\/|assets\/|supabase\/functions\/_shared\/domain\/)/;
 
@@ -47,6 +45,7 @@ describe.each(PLATFORMS)('the %s bundle', (platform) => {
 
   test('holds no fake, tool, test or development package', () => {
     expect(modulesIn(RELEASE, platform).filter(isTooling)).toEqual([]);
+    expect(modulesIn(RELEASE, platform)).toContain('src/features/plans/service/no-billing.ts');
   });
 });
 

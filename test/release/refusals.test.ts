@@ -25,6 +25,8 @@ test.each([
     { EXPO_PUBLIC_OTHER: 'sb_secret_abc' },
     'EXPO_PUBLIC_OTHER holds a secret key',
   ],
+  ['the fake store', { BILLING_ADAPTER: './dev/billing/adapter.ts' }, 'no release may hold'],
+  ['a billing adapter that is not there', { BILLING_ADAPTER: 'billing/missing.ts' }, 'does not exist'],
 ])('the build refuses %s, in one sentence', async (_case, settings, advice) => {
   const { failed, stderr } = await build(settings, '--output', OUTPUT);
 

@@ -8,7 +8,7 @@ import { PROJECT_ROOT } from '../../tools/command-line';
 /** Runs `npm run build`. The settings given win over any in .env, even when empty. */
 export function build(settings, ...args) {
   // Vitest's own NODE_ENV would make Babel compile for tests.
-  const env = { ...process.env, NODE_ENV: undefined, ...testSettings(), ...settings };
+  const env = { ...process.env, NODE_ENV: undefined, BILLING_ADAPTER: '', ...testSettings(), ...settings };
   const options = { cwd: PROJECT_ROOT, env };
   return new Promise((resolve) =>
     execFile('npm', ['run', '--silent', 'build', '--', ...args], options, (error, _stdout, stderr) =>

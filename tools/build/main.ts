@@ -2,6 +2,7 @@ import { existsSync, readdirSync } from 'node:fs';
 
 import { Command, Option } from 'commander';
 
+import { readBillingAdapter } from '../billing-adapter';
 import { loadSettingsFile, runCommand } from '../command-line';
 import { readPublicSettings } from '../public-settings';
 import { exportApp, type ExportOptions, PLATFORMS } from './export-app';
@@ -22,10 +23,12 @@ const program = new Command('npm run build --')
   .action(async (options: ExportOptions) => {
     loadSettingsFile();
     const settings = readPublicSettings(process.env);
+    const billingAdapter = readBillingAdapter(process.env);
     checkReplaceable(options.output);
     console.log(`Bundling ${options.platforms.join(', ')} for ${settings.EXPO_PUBLIC_SUPABASE_URL}…`);
     await exportApp(settings, options);
     console.log(`The release is in ${options.output}/.`);
+    if (!billingAdapter) console.log('With no BILLING_ADAPTER, it says that purchases are unavailable.');
   });
 
 runCommand(async () => void (await program.parseAsync()));

@@ -1,4 +1,6 @@
 import { isPaidUp, PRODUCTS } from '@domain/subscription';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,18 +12,30 @@ import { useNow } from '@/shared/hooks/useNow';
 
 import { type Order, useShop } from '../hooks/useShop';
 import { useSubscription } from '../hooks/useSubscription';
+import { orderNews } from '../order-news';
 import type { Billing, Product } from '../service/billing';
 import { CurrentPlan } from './CurrentPlan';
-import { OrderNews } from './OrderNews';
 import { PlanCards } from './PlanCards';
+
+const LOOKS = {
+  slow: { tone: 'navy', icon: Clock },
+  confirming: { tone: 'navy', icon: Clock },
+  purchased: { tone: 'success', icon: CircleCheck },
+  restored: { tone: 'success', icon: CircleCheck },
+  cancelled: { tone: 'neutral' },
+  nothingToRestore: { tone: 'neutral' },
+  failed: { tone: 'warning' },
+  restoreFailed: { tone: 'warning' },
+} as const;
 
 export function ShopPage({ billing }: { billing: Billing }): ReactElement {
   const { t } = useTranslation();
-  const { products, owned, place, underWay, outcome } = useShop(billing);
+  const shop = useShop(billing);
+  const { products, owned, place, underWay } = shop;
   const subscription = useSubscription().data;
-  const now = useNow(60_000);
-  const confirmed = subscription && isPaidUp(subscription, now) ? subscription.product : null;
-  const unconfirmed = owned !== null && subscription !== undefined && owned !== confirmed;
+  const now = useNow();
+  const confirmed = subscription && (isPaidUp(subscription, now) ? subscription.product : null);
+  const news = orderNews(shop, confirmed, now);
 
   const ordering = (order: Order): { busy: boolean; disabled: boolean; onPress: () => void } => ({
     busy: underWay?.order === order,
@@ -42,11 +56,7 @@ export function ShopPage({ billing }: { billing: Billing }): ReactElement {
   return (
     <Page
       title={t('plans.title')}
-      footer={
-        (underWay || outcome || unconfirmed) && (
-          <OrderNews underWay={underWay} outcome={outcome} unconfirmed={unconfirmed} />
-        )
-      }
+      footer={news && <Notice {...LOOKS[news]} message={t(`plans.news.${news}`)} />}
     >
       <CurrentPlan />
       {products.isError && (

@@ -7,11 +7,14 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { POLL_MS } from '@/shared/query';
+
 import type { Billing, Product } from '../service/billing';
 import { SUBSCRIPTION_QUERY } from './useSubscription';
 
 export type Order = ProductId | 'restore';
-type Outcome = 'purchased' | 'cancelled' | 'failed' | 'restored' | 'nothingToRestore' | 'restoreFailed';
+export type Outcome =
+  'purchased' | 'cancelled' | 'failed' | 'restored' | 'nothingToRestore' | 'restoreFailed';
 
 export interface Shop {
   products: UseQueryResult<Product[]>;
@@ -29,7 +32,9 @@ const ORDER = ['billing', 'order'];
 export function useShop(billing: Billing): Shop {
   const client = useQueryClient();
   const products = useQuery({ queryKey: ['billing', 'products'], queryFn: () => billing.getProducts() });
-  const owned = useQuery({ queryKey: OWNED, queryFn: () => billing.currentEntitlement() }).data ?? null;
+  const owned =
+    useQuery({ queryKey: OWNED, queryFn: () => billing.currentEntitlement(), refetchInterval: POLL_MS })
+      .data ?? null;
   const { mutate, data, isError, variables } = useMutation({
     mutationKey: ORDER,
     mutationFn: async (order: Order): Promise<Outcome> => {

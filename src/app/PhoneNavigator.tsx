@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { useProfileSync } from '@/features/account';
+import { useDeletionWatch } from '@/features/settings';
 import { LaunchCover } from '@/shared/components/LaunchCover';
 import { navigator } from '@/shared/navigation/navigator';
 import { useSessionStore } from '@/store/useSessionStore';
@@ -20,6 +21,7 @@ const WITHOUT_ACCOUNT = {
 export function PhoneNavigator(): ReactElement {
   const session = useSessionStore();
   useProfileSync();
+  useDeletionWatch();
   return (
     <NavigationContainer
       ref={navigator}

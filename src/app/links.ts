@@ -19,6 +19,8 @@ export const links: LinkingOptions<Routes> = {
       OwnDetails: 'profile',
       Contacts: 'contacts',
       Plans: 'plans',
+      About: 'about',
+      DeleteAccount: 'delete-account',
       Sos: 'sos',
       Mayday: 'mayday',
       TestSos: 'test-sos',

@@ -5,7 +5,7 @@ import { TrackScreen } from '@/features/family';
 import { IncomingAlertScreen } from '@/features/inbox';
 import { LoggedAlertScreen, LoggedTripScreen } from '@/features/logbook';
 import { PlansScreen } from '@/features/plans';
-import { OwnDetailsScreen, SettingsScreen } from '@/features/settings';
+import { AboutScreen, DeleteAccountScreen, OwnDetailsScreen, SettingsScreen } from '@/features/settings';
 import { MaydayScreen, ReportDangerScreen, ReportScreen, SosScreen, TestSosScreen } from '@/features/sos';
 import { EditWaypointScreen, NewWaypointScreen, WaypointScreen } from '@/features/waypoints';
 
@@ -34,6 +34,8 @@ export const phoneScreens = (
     <Stack.Screen name="OwnDetails" component={OwnDetailsScreen} />
     <Stack.Screen name="Contacts" component={ContactsScreen} />
     <Stack.Screen name="Plans" component={PlansScreen} />
+    <Stack.Screen name="About" component={AboutScreen} />
+    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     <Stack.Screen name="SignInAgain" component={SignInAgainScreen} />
   </>
 );

@@ -71,7 +71,9 @@ test('an import says what it found and left out, and status and the console show
     'wind',
     `${coverage}, ended`,
   ]);
-  expect(Date.parse((await rpc(await createOperator(), 'sea_coverage')).until)).toBe(hour(12));
+  const operator = await createOperator();
+  expect(Date.parse((await rpc(operator, 'sea_coverage')).until)).toBe(hour(12));
+  expect(await rpc(operator, 'sea_credits')).toMatchObject([{ name: 'Test agency', demo: false }]);
 });
 
 test('a newer import wins where they overlap, and the older serves elsewhere', async () => {

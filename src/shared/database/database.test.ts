@@ -76,3 +76,12 @@ test("erasing an account leaves another's values", async () => {
   expect(await saved.read('staying', 'vessel', z.string())).toBe('Estrela');
   expect(await saved.read('staying', 'vessel', z.number())).toBeNull();
 });
+
+test('every table of personal data has the account_id by which an account is erased', async () => {
+  const without = await createDatabase(async () => openNodeSqlite()).all(
+    `SELECT name FROM sqlite_master t WHERE type = 'table' AND name NOT LIKE 'sqlite%'
+     AND 'account_id' NOT IN (SELECT c.name FROM pragma_table_info(t.name) c)`,
+  );
+
+  expect(without).toEqual([{ name: 'sea_tiles' }]);
+});

@@ -71,14 +71,17 @@ export function createDatabase(open: () => Promise<Sql>, migrations = MIGRATIONS
     runFirst: (statement, values) => inTurn((sql) => sql.run(statement, values), waiting.first),
     all: (statement, values) => inTurn((sql) => sql.all(statement, values)),
     transaction,
-    eraseAccount: (accountId) =>
-      transaction(async (sql) => {
+    async eraseAccount(accountId) {
+      await transaction(async (sql) => {
         const tables = await sql.all<{ name: string }>(
           `SELECT t.name FROM sqlite_master t, pragma_table_info(t.name) c
            WHERE t.type = 'table' AND c.name = 'account_id'`,
         );
         for (const { name } of tables)
           await sql.run(`DELETE FROM "${name}" WHERE account_id = ?`, [accountId]);
-      }),
+      });
+      // Deleted rows stay readable in the file's free pages until it is rewritten.
+      await inTurn((sql) => sql.exec('VACUUM'));
+    },
   };
 }

@@ -1,6 +1,6 @@
 import { shareAsync } from 'expo-sharing';
 
-import { cacheUri, writeFile } from './files';
+import { cacheUri, removeFolder, writeFile } from './files';
 import type { SharedFile } from './shared-file';
 
 /** Opens the phone's share sheet. The file stays in the cache, since the chosen app may read it later. */
@@ -8,4 +8,8 @@ export async function shareFile({ name, bytes, mimeType, uti, title }: SharedFil
   const uri = cacheUri(`shared/${name}`);
   writeFile(uri, bytes);
   await shareAsync(uri, { mimeType, UTI: uti, dialogTitle: title });
+}
+
+export function removeSharedFiles(): void {
+  removeFolder(cacheUri('shared'));
 }

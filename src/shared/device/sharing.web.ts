@@ -10,3 +10,6 @@ export async function shareFile({ name, bytes, mimeType }: SharedFile): Promise<
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_START_MS);
 }
+
+/** A download is the user's own file, and the page keeps no copy. */
+export function removeSharedFiles(): void {}

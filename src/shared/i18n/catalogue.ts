@@ -1,3 +1,4 @@
+export { about } from './text/about';
 export { alarm } from './text/alarm';
 export { auth } from './text/auth';
 export { centres } from './text/centres';
@@ -6,6 +7,7 @@ export { common } from './text/common';
 export { contacts } from './text/contacts';
 export { coordinates } from './text/coordinates';
 export { dateTime } from './text/date-time';
+export { deletion } from './text/deletion';
 export { delivery } from './text/delivery';
 export { drift } from './text/drift';
 export { errors } from './text/errors';

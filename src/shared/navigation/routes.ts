@@ -19,6 +19,8 @@ export type Routes = {
   OwnDetails: undefined;
   Contacts: undefined;
   Plans: undefined;
+  About: undefined;
+  DeleteAccount: undefined;
   /** With the id of the alert that a push named. */
   Sos: { id?: string } | undefined;
   Mayday: undefined;

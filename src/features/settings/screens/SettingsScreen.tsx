@@ -1,4 +1,6 @@
+import Info from 'lucide-react-native/icons/info';
 import Siren from 'lucide-react-native/icons/siren';
+import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
@@ -56,9 +58,16 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       <Problem error={change.error} />
       <RowGroup>
         <SavedSeaRow />
+        <Row
+          icon={Info}
+          title={t('about.title')}
+          detail={t('about.summary')}
+          onPress={() => navigation.navigate('About')}
+        />
       </RowGroup>
       <RowGroup title={t('settings.account')}>
         <SignOutRow />
+        <Row icon={Trash} title={t('deletion.title')} onPress={() => navigation.navigate('DeleteAccount')} />
       </RowGroup>
       <Text variant="caption" centred>
         {t('common.disclaimer')}

@@ -8,6 +8,8 @@ export const REFUSAL_CODES = [
   'refused',
   'not_signed_in',
   'account_gone',
+  'sos_open',
+  'sos_ending',
   'operators_only',
   'not_found',
   'invalid_request',

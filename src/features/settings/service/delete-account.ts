@@ -1,0 +1,37 @@
+import { z } from 'zod';
+
+import { clearSavedSea } from '@/features/sea';
+import { database } from '@/shared/database';
+import { removeSharedFiles } from '@/shared/device/sharing';
+import { auth, server } from '@/shared/supabase/client';
+import { isRefusal } from '@/shared/supabase/server-error';
+
+import { signOut } from './sign-out';
+
+export function isAccountGone(error: unknown): boolean {
+  return isRefusal(error) && error.code === 'account_gone';
+}
+
+/** The data goes before the sign-in, so that a failure half-way is taken up again at the next launch. */
+export async function eraseFromPhone(accountId: string): Promise<void> {
+  await auth.checkMayLeave();
+  // Tiles belong to no account, but they show which waters this one looked at.
+  await clearSavedSea();
+  removeSharedFiles();
+  await database.eraseAccount(accountId);
+  await signOut();
+  // A fix or a reply may have been saved meanwhile.
+  await database.eraseAccount(accountId);
+}
+
+export async function deleteAccount(accountId: string): Promise<void> {
+  // Only the phone knows of an SOS that is still in its queue.
+  await auth.checkMayLeave();
+  await server
+    .rpc('delete_account', {}, z.object({ deleted: z.literal(accountId) }), { accountId })
+    .catch((error: unknown) => {
+      // An earlier try went through, and its reply was lost.
+      if (!isAccountGone(error)) throw error;
+    });
+  await eraseFromPhone(accountId);
+}

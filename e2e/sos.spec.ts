@@ -2,6 +2,7 @@ import {
   ALONE,
   button,
   clearTheSea,
+  createLogin,
   createOperator,
   createPerson,
   expect,
@@ -12,8 +13,10 @@ import {
   registerPhone,
   rpc,
   signInCode,
+  signInOnScreen,
   test,
   text,
+  uniqueEmail,
   waitForMail,
   waitForPush,
 } from './support';
@@ -286,21 +289,23 @@ test('a report made offline waits, and then goes to vessels and not to family', 
   expect((await rpc(contact, 'inbox')).alerts).toEqual([]);
 });
 
-test('the link in an email opens the alert, and marks it opened', async ({ openApp }) => {
-  const [mariner, contact] = await Promise.all([
-    createPerson({ display_name: 'Linked mariner' }),
-    createPerson(),
-  ]);
-  await linkContact(mariner, contact);
+test('someone who signs up from an SOS email sees that SOS before any onboarding', async ({
+  openSignedOut,
+  t,
+}) => {
+  const mariner = await createPerson({ display_name: 'Linked mariner' });
+  const email = uniqueEmail('family');
+  await rpc(mariner, 'invite_contact', { email });
   const id = await raiseFrom(mariner, { lat: 41, lon: -9.5 });
-  const { page } = await openApp({ as: contact });
-  await page.goto(`/alert/${id}`);
+  const { page } = await openSignedOut({ path: `/alert/${id}`, position: null });
+  await signInOnScreen(page, await createLogin({ email }));
   await expect(heading(page, 'SOS from Linked mariner')).toBeVisible();
   await expect
     .poll(async () => (await rpc(mariner, 'alert_status', { alert_id: id })).contacts[0].delivery.state)
     .toBe('opened');
 
   await button(page, 'Back').click();
+  await button(page, t('onboarding.disclaimer.accept')).click();
   await page.getByRole('button', { name: 'SOS from Linked mariner' }).click();
   await expect(heading(page, 'SOS from Linked mariner')).toBeVisible();
 });

@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
-import { replaceAnswer } from '@/shared/hooks/useSavedQuery';
 import { navigator } from '@/shared/navigation/navigator';
 import { queryClient } from '@/shared/query';
 
@@ -11,45 +10,31 @@ import { setAppState } from '../../../dev/device/app-state';
 import { fakeAudio } from '../../../dev/device/expo-audio';
 import { fakeGps, reading } from '../../../dev/device/expo-location';
 import { fakeNotifications } from '../../../dev/device/expo-notifications';
-import { button, happen, heading, launchApp, pass, press, signInEarlier } from '../../../test/jest/app';
+import {
+  button,
+  happen,
+  heading,
+  launchApp,
+  pass,
+  press,
+  signInAsSomeoneNew,
+  signInEarlier,
+} from '../../../test/jest/app';
+import { alertFrom, inboxHolds, minutesAgo, pushAbout } from '../../../test/jest/inbox';
 
 jest.useFakeTimers();
 const requests = jest.spyOn(globalThis, 'fetch');
-let accountId: string;
 
-const minutesAgo = (minutes: number) => new Date(Date.now() - minutes * 60_000).toISOString();
 const bodiesSentTo = (path: string) =>
   requests.mock.calls
     .filter(([url]) => String(url).endsWith(`/${path}`))
     .map(([, { body }]) => JSON.parse(String(body)));
 
-function alertFrom(name: string, changes = {}) {
-  const now = minutesAgo(0);
-  return {
-    ...{ id: randomUUID(), kind: 'sos', state: 'sent', audience: 'contact', target_type: 'self' },
-    ...{ raised_at: now, received_at: now, told_at: now, opened_at: null },
-    ...{ unanswered: false, acknowledgement: null, ending: null, note: null },
-    ...{ battery_pct: 41, vessel_name: 'Gaivota', aboard: 3 },
-    fix: { lat: 42.3, lon: -9, at: now, accuracy_m: 6 },
-    mariner: { id: randomUUID(), name, phone: '+34600000001' },
-    ...changes,
-  };
-}
-
-function pushAbout(alert, user_id = accountId) {
-  const path = `/alert/${alert.id}`;
-  return { notice_id: randomUUID(), kind: 'alert_raised', user_id, audience: 'contact', path, alert };
-}
-
-function inboxHolds(alerts, server_time = minutesAgo(0)) {
-  return happen(() => replaceAnswer('inbox', accountId, { server_time, alerts, notices: [] }));
-}
-
 beforeEach(async () => {
   setAppState('active');
   fakeGps.last = reading(42.2, -9);
   fakeNotifications.reset();
-  accountId = await signInEarlier();
+  await signInEarlier();
   requests.mockClear();
 });
 
@@ -116,6 +101,18 @@ describe('an incoming alert', () => {
     expect(screen.getByText('42° 18.00′ N 009° 00.00′ W')).toBeVisible();
   });
 
+  test('stays with its account when the phone changes hands', async () => {
+    await launchApp();
+    await inboxHolds([alertFrom('Lone fisher')]);
+    await press('Back');
+    await happen(() => navigator.navigate('Settings'));
+    await press('Sign out');
+    await press(/sign out/i, -1);
+    await happen(signInAsSomeoneNew);
+    expect(button('SOS')).toBeVisible();
+    expect(screen.queryByText(/Lone fisher/)).toBeNull();
+  });
+
   test('is asked for at a push, every 10 s without one, and less often in a pocket', async () => {
     await launchApp();
     requests.mockClear();
@@ -145,6 +142,20 @@ describe('a tapped push', () => {
     expect(fakeAudio.playing).toBe(false);
     await press('Back');
     expect(button('SOS')).toBeVisible();
+  });
+
+  test('opens its alert during one’s own emergency, which an alert that merely arrives leaves in front', async () => {
+    const alert = alertFrom('Lone fisher');
+    await launchApp();
+    await press('SOS');
+    await press('Send now');
+    await inboxHolds([alert]);
+    expect(heading('SOS not sent yet')).toBeVisible();
+
+    await happen(() => fakeNotifications.tap(pushAbout(alert)));
+    expect(heading('SOS from Lone fisher')).toBeVisible();
+    await press('Back');
+    expect(heading('SOS not sent yet')).toBeVisible();
   });
 
   test('shows nothing to another account', async () => {

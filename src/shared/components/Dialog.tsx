@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
@@ -15,11 +16,13 @@ interface Props {
   children: ReactNode;
 }
 
-/** A question that needs an answer. It shows for as long as it is mounted. */
+/** A question that needs an answer. It shows while it is mounted and its screen is in front. */
 export function Dialog({ title, message, onCancel, children }: Props): ReactElement {
   const { t } = useTranslation();
+  // A modal lies over every screen, and would cover an alert that comes up.
+  const focused = useIsFocused();
   return (
-    <Modal transparent statusBarTranslucent animationType="fade" aria-label={title} onRequestClose={onCancel}>
+    <Modal visible={focused} transparent statusBarTranslucent animationType="fade" aria-label={title} onRequestClose={onCancel}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView
           style={styles.dialog}

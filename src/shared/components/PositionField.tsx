@@ -18,15 +18,14 @@ export function PositionField<Values extends FieldValues, Parsed>({
   ...field
 }: Props<Values, Parsed>): ReactElement {
   const { t } = useTranslation();
-  const reading = parsePosition(useWatch({ control: field.control, name: field.name }) ?? '');
+  const typed: string = useWatch({ control: field.control, name: field.name }) ?? '';
+  const reading = parsePosition(typed);
+  const position = reading.ok && formatPosition(reading.position);
+  const hint = position ? t('coordinates.readAs', { position }) : t('coordinates.example');
   return (
     <TextField
       label={label ?? t('coordinates.label')}
-      hint={
-        reading.ok
-          ? t('coordinates.readAs', { position: formatPosition(reading.position) })
-          : t('coordinates.example')
-      }
+      hint={position === typed ? undefined : hint}
       invalid={reading.ok ? undefined : t(`coordinates.problems.${reading.problem}`)}
       autoCapitalize="characters"
       autoComplete="off"

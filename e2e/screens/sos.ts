@@ -85,10 +85,11 @@ test('countdown and emergency', async ({ openApp, t }) => {
 
 test('an emergency with no position', async ({ openApp, t }) => {
   const { page } = await openApp({ position: null, batteryPct: null });
-  await button(page, t('onboarding.later')).click();
   await sendSosNow(page, t);
   await expect(text(page, t('sos.told.noContacts'))).toBeVisible();
   await capture(page, 'no-position');
+  await button(page, t('common.back')).click();
+  await capture(page, 'in-onboarding');
 });
 
 test('an emergency with an old position and a lapsed sign-in', async ({ openApp, t }) => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
 import { navigator } from '@/shared/navigation/navigator';
@@ -86,6 +86,34 @@ describe('an incoming alert', () => {
     expect(heading('TEST from Testing sailor')).toBeVisible();
     await press('Done');
     expect(button('SOS')).toBeVisible();
+  });
+
+  test('is hidden neither by one’s own ended SOS nor by a question left open', async () => {
+    await launchApp();
+    await press('SOS');
+    await press('Send now');
+    fireEvent(button(/I’m safe/), 'pressIn');
+    await pass(3000);
+    await inboxHolds([alertFrom('Lone fisher')]);
+    expect(heading('SOS from Lone fisher')).toBeVisible();
+    await press('Back');
+
+    await happen(() => navigator.navigate('Settings'));
+    await press('Sign out');
+    await inboxHolds([alertFrom('Night sailor')]);
+    expect(heading('SOS from Night sailor')).toBeVisible();
+    expect(screen.queryByText('Sign out of this phone?', { includeHiddenElements: true })).toBeNull();
+    await press('Back');
+    expect(heading('Sign out of this phone?')).toBeVisible();
+  });
+
+  test('has its banner above those of later endings', async () => {
+    await launchApp();
+    await inboxHolds([alertFrom('Night sailor', { state: 'cancelled' }), alertFrom('Lone fisher')]);
+    await press('Back');
+    const banners = screen.getAllByRole('button', { name: /Night sailor|Lone fisher/ });
+    expect(banners).toHaveLength(2);
+    expect(banners[0]).toHaveTextContent(/Lone fisher/);
   });
 
   test('can still be read after a restart with no signal, marked as old news', async () => {

@@ -89,6 +89,7 @@ describe('onboarding gives way, and is where it was afterwards,', () => {
   });
 
   test('to one’s own SOS, also after a restart', async () => {
+    fakeGps.foreground = 'granted';
     await signInFirstTime();
     await launchApp();
     await press('SOS');
@@ -97,7 +98,7 @@ describe('onboarding gives way, and is where it was afterwards,', () => {
     expect(heading('SOS not sent yet')).toBeVisible();
 
     await press('Back');
-    expect(heading('Let help find you')).toBeVisible();
+    expect(button('Allow notifications')).toBeVisible();
     expect(button(/SOS not sent yet/)).toBeVisible();
   });
 });

@@ -1,5 +1,6 @@
 import type { AlertStatus, ToldContact } from '@domain/alert-status';
 import type { Delivery } from '@domain/delivery';
+import { Platform } from 'react-native';
 
 import type { LocationAccess } from '@/shared/device/location-types';
 import type { Wording } from '@/shared/i18n/progress-words';
@@ -100,8 +101,12 @@ export function shoreChecks({ t }: Wording, { health }: AlertStatus): Check[] {
 }
 
 export function locationCheck({ t }: Wording, { level }: LocationAccess): Check {
+  const title = t('testSos.location.name');
+  if (Platform.OS === 'web' && level === 'always') {
+    return { title, verdict: 'unknown', detail: t('testSos.location.browser') };
+  }
   return {
-    title: t('testSos.location.name'),
+    title,
     verdict: level === 'always' ? 'passed' : 'problem',
     detail: t(`testSos.location.${level === 'unasked' ? 'denied' : level}`),
   };

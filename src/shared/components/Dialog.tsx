@@ -22,7 +22,14 @@ export function Dialog({ title, message, onCancel, children }: Props): ReactElem
   // A modal lies over every screen, and would cover an alert that comes up.
   const focused = useIsFocused();
   return (
-    <Modal visible={focused} transparent statusBarTranslucent animationType="fade" aria-label={title} onRequestClose={onCancel}>
+    <Modal
+      visible={focused}
+      transparent
+      statusBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onCancel}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView
           style={styles.dialog}

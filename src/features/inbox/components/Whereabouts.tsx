@@ -31,6 +31,7 @@ export function Whereabouts({ alert, own }: Props): ReactElement {
   const { t, format } = useWording();
   const now = useNow();
   const { id, kind, fix, vessel_name: vessel, aboard, note } = alert;
+  const label = kind === 'report' ? undefined : (vessel ?? alert.mariner?.name);
   // Family far inland would shrink the coast to a dot.
   const near = own && fix && distanceNm(own, fix) <= 2 * NEARBY_RANGE_NM;
 
@@ -43,7 +44,7 @@ export function Whereabouts({ alert, own }: Props): ReactElement {
               interactive={false}
               accessibilityLabel={t('inbox.chart')}
               own={own}
-              markers={[{ id, kind: isOpen(alert.state) ? MARKERS[kind] : 'ended', position: fix }]}
+              markers={[{ id, kind: isOpen(alert.state) ? MARKERS[kind] : 'ended', position: fix, label }]}
               lines={near ? [{ id: 'bearing', kind: 'bearing', points: [own, fix] }] : []}
               fit={{ key: `${fix.at} ${near}`, points: near ? [own, fix] : [fix] }}
             />

@@ -20,7 +20,10 @@ export function useAlertTakeover(): void {
   const { data, answeredAt = 0 } = useInbox();
   const [launchedAt] = useState(Date.now);
   const front = useNavigationState((state) => state.routes[state.index]);
-  const free = useSosStore((state) => state.loaded && !hasOwnTrouble(state)) && front.name !== 'Sos';
+  const own = useSosStore();
+  // After Cancel, that screen is about to leave, and would take along whatever lay over it.
+  const leaving = front.name === 'Sos' && !own.emergency;
+  const free = own.loaded && !hasOwnTrouble(own) && !leaving;
 
   // What an earlier launch saved may have ended long ago, so it sounds no alarm.
   const alerts = data && answeredAt >= launchedAt ? data.alerts : [];

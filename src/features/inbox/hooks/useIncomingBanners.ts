@@ -1,4 +1,5 @@
 import { isOpen } from '@domain/alert';
+import type { ReceivedAlert } from '@domain/inbox';
 import { useNavigation } from '@react-navigation/native';
 
 import type { AlertBanner } from '@/shared/components/AlertBanners';
@@ -8,19 +9,21 @@ import { receivedHeadline, staleWords } from '../headline';
 import { useIsUnseen } from '../tellings';
 import { useInbox } from './useInbox';
 
-/** Every real alert that is open, and each test or ending until it has been seen. */
+const needsHelp = ({ kind, state }: ReceivedAlert): boolean => kind !== 'test' && isOpen(state);
+
+/** Every real alert that is open, and then each test or ending until it has been seen. */
 export function useIncomingBanners(): AlertBanner[] {
   const navigation = useNavigation();
   const wording = useWording();
   const isUnseen = useIsUnseen();
   const inbox = useInbox();
   const stale = staleWords(wording, inbox);
-  return (inbox.data?.alerts ?? [])
-    .filter((alert) => isUnseen(alert) || (alert.kind !== 'test' && isOpen(alert.state)))
-    .map((alert) => ({
-      ...receivedHeadline(wording, alert),
-      ...(stale && { message: stale }),
-      id: alert.id,
-      onPress: () => navigation.navigate('IncomingAlert', { id: alert.id }),
-    }));
+  const alerts = inbox.data?.alerts ?? [];
+  const news = alerts.filter((alert) => !needsHelp(alert) && isUnseen(alert));
+  return [...alerts.filter(needsHelp), ...news].map((alert) => ({
+    ...receivedHeadline(wording, alert),
+    ...(stale && { message: stale }),
+    id: alert.id,
+    onPress: () => navigation.navigate('IncomingAlert', { id: alert.id }),
+  }));
 }

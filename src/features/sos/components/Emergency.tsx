@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { type ReactElement, useEffect } from 'react';
@@ -36,11 +37,12 @@ interface Props {
 export function Emergency({ alert, muted, onMute, onLeave }: Props): ReactElement {
   const wording = useWording();
   const { t, format } = wording;
+  const navigation = useNavigation();
   const headline = useHeadline()(alert);
   const status = useAlertStatus(alert);
   const fix = useBestFix(alert.fix);
   const advice = useCallAdvice(fix);
-  const signedIn = useSessionStore((state) => state.status === 'signed_in');
+  const lapsed = useSessionStore((state) => state.status === 'lapsed');
   useNoGoingBack();
 
   const phase = phaseOf(alert);
@@ -59,11 +61,22 @@ export function Emergency({ alert, muted, onMute, onLeave }: Props): ReactElemen
     label: t(muted ? 'alarm.unmute' : 'alarm.mute'),
     onPress: () => onMute(!muted),
   };
+  // Nobody can talk over the siren.
+  const hushing = { style: styles.calls, onTouchEnd: () => onMute(true) };
+  const unheard = !alert.progress || alert.progress.unanswered;
+  const withoutData = live && (
+    <View {...hushing}>
+      <WithoutData fix={fix} number={advice.centre?.phone ?? advice.number} />
+    </View>
+  );
+  const signIn = lapsed && (phase === 'queued' || phase === 'cancelling') && (
+    <Button large label={t('auth.again.action')} onPress={() => navigation.navigate('SignInAgain')} />
+  );
 
   return (
-    <StatusPage headline={headline} action={live ? mute : undefined} onLeave={onLeave}>
-      <LapsedNotice />
-      {live && signedIn && status.isError && alert.progress && (
+    <StatusPage headline={headline} action={live ? mute : undefined} prompt={signIn} onLeave={onLeave}>
+      {!signIn && <LapsedNotice />}
+      {live && !lapsed && status.isError && alert.progress && (
         <Notice
           message={sentences(
             t('progress.stale', { time: format.when(alert.progress.server_time) }),
@@ -87,13 +100,12 @@ export function Emergency({ alert, muted, onMute, onLeave }: Props): ReactElemen
         fix={fix}
         footnote={format.line(times, format.battery(alert.batteryPct))}
       />
-      {live && <FixWarning fix={fix} />}
-      {/* Nobody can talk over the siren. */}
-      <View style={styles.calls} onTouchEnd={() => onMute(true)}>
+      <View {...hushing}>
         <CallButton advice={advice} />
+        {live && <FixWarning fix={fix} />}
         <CentreCard advice={advice} />
-        {live && <WithoutData fix={fix} number={advice.centre?.phone ?? advice.number} />}
       </View>
+      {unheard && withoutData}
       {live && (
         <HoldButton
           label={t('sos.safe.hold')}
@@ -105,8 +117,9 @@ export function Emergency({ alert, muted, onMute, onLeave }: Props): ReactElemen
           onHeld={sos.imSafe}
         />
       )}
-      {/* Last, so that rows which arrive move no button from under a finger. */}
+      {/* Below the hold, so that rows which arrive do not move it from under a finger. */}
       {status.data && phase !== 'cancelling' && <WhoWasTold status={status.data} />}
+      {!unheard && withoutData}
     </StatusPage>
   );
 }

@@ -37,7 +37,7 @@ export function MaydayScreen(): ReactElement {
           <Text
             key={index}
             variant="heading"
-            color={line.startsWith('[') ? palette.ochre : undefined}
+            color={line.includes('[') ? palette.ochre : undefined}
             style={styles.line}
           >
             {line}

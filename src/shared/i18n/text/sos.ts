@@ -29,8 +29,8 @@ export const sos = defineText({
       serverTrouble: 'The server is not taking it.',
       signIn: 'It is saved, and goes when you sign in again.',
       trying: 'Trying now.',
-      nextTry: 'Next try in {{seconds}} s.',
-      radio: 'Call on VHF 16 now.',
+      nextTry: 'Next try in {{seconds}}\u00a0s.',
+      radio: 'Call on VHF\u00a016 now.',
     },
     sent: 'Waiting for the rescue team to acknowledge. Call as well if you can.',
     cancelling: 'Until then, anyone who was alerted believes that you need help.',
@@ -44,9 +44,10 @@ export const sos = defineText({
     },
     stillNeedHelp: 'I still need help',
     outOfTouch: 'Your position goes when the signal returns.',
-    noFix: 'The SOS does not wait for a position: it follows as soon as there is one. Give yours on VHF 16.',
+    noFix:
+      'The SOS does not wait for a position: it follows as soon as there is one. Give yours on VHF\u00a016.',
     oldFix:
-      'This position is {{duration}} old. A new one follows as soon as the phone finds it. Give yours on VHF 16.',
+      'This position is {{duration}} old. A new one follows as soon as the phone finds it. Give yours on VHF\u00a016.',
     noLocation: {
       message: 'Location is not allowed, so the SOS cannot say where you are now.',
       action: 'Allow location',
@@ -75,7 +76,7 @@ export const sos = defineText({
       sendNow: 'Enviar ahora',
       sosNote:
         'Tu posición, la hora y tu batería se envían a tu familia, a embarcaciones cercanas y al equipo de rescate.',
-      testNote: 'Solo os llega a ti y a tus contactos, marcado como TEST. No se moviliza a nadie.',
+      testNote: 'Solo llega a tu teléfono y a tus contactos, marcado como TEST. No se moviliza a nadie.',
     },
     title: {
       queued: 'SOS aún sin enviar',
@@ -92,8 +93,8 @@ export const sos = defineText({
       serverTrouble: 'El servidor no lo acepta.',
       signIn: 'Está guardado y saldrá cuando vuelvas a iniciar sesión.',
       trying: 'Intentándolo ahora.',
-      nextTry: 'Próximo intento en {{seconds}} s.',
-      radio: 'Llama ya por VHF 16.',
+      nextTry: 'Próximo intento en {{seconds}}\u00a0s.',
+      radio: 'Llama ya por VHF\u00a016.',
     },
     sent: 'Falta que el equipo de rescate lo confirme. Llama también si puedes.',
     cancelling: 'Hasta entonces, quien recibió la alerta cree que necesitas ayuda.',
@@ -107,9 +108,9 @@ export const sos = defineText({
     },
     stillNeedHelp: 'Aún necesito ayuda',
     outOfTouch: 'Tu posición saldrá al volver la cobertura.',
-    noFix: 'El SOS no espera a la posición: se enviará en cuanto haya una. Da la tuya por VHF 16.',
+    noFix: 'El SOS no espera a la posición: se enviará en cuanto haya una. Da la tuya por VHF\u00a016.',
     oldFix:
-      'Esta posición es de hace {{duration}}. Se enviará otra en cuanto el teléfono la obtenga. Da la tuya por VHF 16.',
+      'Esta posición es de hace {{duration}}. Se enviará otra en cuanto el teléfono la obtenga. Da la tuya por VHF\u00a016.',
     noLocation: {
       message: 'La ubicación no está permitida, así que el SOS no puede decir dónde estás ahora.',
       action: 'Permitir ubicación',
@@ -155,8 +156,8 @@ export const sos = defineText({
       serverTrouble: 'O servidor não o aceita.',
       signIn: 'Está guardado e segue quando voltar a iniciar sessão.',
       trying: 'A tentar agora.',
-      nextTry: 'Nova tentativa em {{seconds}} s.',
-      radio: 'Chame já no VHF 16.',
+      nextTry: 'Nova tentativa em {{seconds}}\u00a0s.',
+      radio: 'Chame já no VHF\u00a016.',
     },
     sent: 'Falta a equipa de salvamento confirmar. Ligue também, se puder.',
     cancelling: 'Até lá, quem recebeu o alerta julga que precisa de ajuda.',
@@ -170,9 +171,9 @@ export const sos = defineText({
     },
     stillNeedHelp: 'Ainda preciso de ajuda',
     outOfTouch: 'A sua posição segue quando a rede voltar.',
-    noFix: 'O SOS não espera pela posição: ela segue assim que houver uma. Dê a sua no VHF 16.',
+    noFix: 'O SOS não espera pela posição: ela segue assim que houver uma. Dê a sua no VHF\u00a016.',
     oldFix:
-      'Esta posição é de há {{duration}}. Segue outra assim que o telefone a obtiver. Dê a sua no VHF 16.',
+      'Esta posição é de há {{duration}}. Segue outra assim que o telefone a obtiver. Dê a sua no VHF\u00a016.',
     noLocation: {
       message: 'A localização não está permitida, por isso o SOS não pode dizer onde está agora.',
       action: 'Permitir localização',

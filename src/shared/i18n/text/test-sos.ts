@@ -74,6 +74,7 @@ export const testSos = defineText({
       always: 'Allowed',
       while_in_use: 'Allowed only while using the app',
       denied: 'Not allowed',
+      browser: 'A browser may stop giving it once the page is hidden',
     },
   },
   es: {
@@ -149,6 +150,7 @@ export const testSos = defineText({
       always: 'Permitida',
       while_in_use: 'Permitida solo al usar la app',
       denied: 'No permitida',
+      browser: 'Un navegador puede dejar de darla al ocultar la página',
     },
   },
   pt: {
@@ -224,6 +226,7 @@ export const testSos = defineText({
       always: 'Permitida',
       while_in_use: 'Permitida só ao usar a app',
       denied: 'Não permitida',
+      browser: 'Um navegador pode deixar de a dar com a página oculta',
     },
   },
 });

@@ -63,7 +63,7 @@ export async function newDevice(browser: Browser, options: DeviceOptions): Promi
   };
 }
 
-/** Fills in the sign-in screen, and waits for it to go. */
+/** Fills in the sign-in screen, and waits for the screen that it leads to. */
 export async function signInOnScreen(
   page: Page,
   { email, password }: Omit<Login, 'id'>,
@@ -75,4 +75,5 @@ export async function signInOnScreen(
   await passwordField.fill(password);
   await page.getByRole('button', { name: t('auth.signIn'), exact: true }).click();
   await expect(passwordField).toBeHidden();
+  await expect(page.getByTestId('launching')).toHaveCount(0);
 }

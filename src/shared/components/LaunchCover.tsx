@@ -6,7 +6,7 @@ import { palette } from '@/shared/theme';
 /** Continues the splash screen for the moment that reading the phone's own storage takes. */
 export function LaunchCover(): ReactElement {
   return (
-    <View style={styles.cover}>
+    <View testID="launching" style={styles.cover}>
       <Image aria-hidden source={require('@assets/images/splash.png')} style={styles.mark} />
     </View>
   );

@@ -50,7 +50,12 @@ export function WelcomeScreen({ banners }: Props): ReactElement {
           {!yetToAccept && <SosButton small />}
         </View>
         {step === undefined && (
-          <ActivityIndicator aria-label={t('common.loading')} color={palette.white} style={styles.column} />
+          <ActivityIndicator
+            testID="launching"
+            aria-label={t('common.loading')}
+            color={palette.white}
+            style={styles.column}
+          />
         )}
         {step === 'disclaimer' && <DisclaimerStep onDone={next} />}
         {(step === 'location' || step === 'notifications') && (

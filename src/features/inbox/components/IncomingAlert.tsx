@@ -67,7 +67,7 @@ export function IncomingAlert({ alert, unasked, stale }: Props): ReactElement {
             {open && !test && <CallButton advice={advice} />}
             <Whereabouts alert={alert} own={own} />
             {(test || alert.state === 'closed') && <CallButton advice={advice} test={test} />}
-            {alert.state !== 'cancelled' && <CentreCard advice={advice} test={test} />}
+            {alert.state !== 'cancelled' && <CentreCard remote advice={advice} test={test} />}
           </>
         )}
         {phone ? (

@@ -24,7 +24,7 @@ export function PushedFacts({ alertId }: { alertId: string }): ReactElement | nu
       />
       <LastPosition alert={push.alert} />
       <CallButton advice={advice} test={test} />
-      <CentreCard advice={advice} test={test} />
+      <CentreCard remote advice={advice} test={test} />
     </>
   );
 }

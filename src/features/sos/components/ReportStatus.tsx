@@ -47,7 +47,7 @@ export function ReportStatus({ alert, onLeave }: Props): ReactElement {
         </Text>
       </Card>
       <CallButton advice={advice} />
-      <CentreCard advice={advice} />
+      <CentreCard remote advice={advice} />
       {status.error && <Problem error={status.error} />}
       {status.data && <WhoWasTold status={status.data} />}
       {(progress || refusal) && (

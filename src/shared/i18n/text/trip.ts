@@ -41,10 +41,9 @@ export const trip = defineText({
     },
     ended: {
       title: 'Trip ended',
-      unseen: 'Family cannot see that yet',
-      message:
-        'The end is saved, and goes when you have signal with the app open. Until then, your contacts may be told that you have gone silent.',
+      unseen: 'Family cannot see that yet. Keep the app open until you have signal.',
     },
+    refused: 'Part of the trip was refused',
     sheet: {
       title: 'Your trip',
       sailed: '{{distance}} in {{duration}}',
@@ -56,7 +55,6 @@ export const trip = defineText({
       noReturn: 'No return time',
       extend: '+{{duration}}',
       otherTime: 'Choose a time',
-      refused: 'The server refused part of the trip',
     },
     worries: {
       disk: {
@@ -113,7 +111,7 @@ export const trip = defineText({
       allow: 'Permitir ubicación',
     },
     browser: {
-      title: 'Solo con esta página abierta',
+      title: 'Solo con la página abierta',
       message:
         'El navegador deja de seguirte si cierras u ocultas la página. En el mar, usa la app del móvil.',
     },
@@ -132,10 +130,9 @@ export const trip = defineText({
     },
     ended: {
       title: 'Travesía terminada',
-      unseen: 'Tu familia aún no lo ve',
-      message:
-        'El final está guardado y se enviará cuando tengas cobertura con la app abierta. Hasta entonces, tus contactos pueden recibir un aviso de que no das señal.',
+      unseen: 'Tu familia aún no lo ve. Deja la app abierta hasta tener cobertura.',
     },
+    refused: 'Se rechazó parte de la travesía',
     sheet: {
       title: 'Tu travesía',
       sailed: '{{distance}} en {{duration}}',
@@ -147,7 +144,6 @@ export const trip = defineText({
       noReturn: 'Sin hora de regreso',
       extend: '+{{duration}}',
       otherTime: 'Elegir una hora',
-      refused: 'El servidor rechazó parte de la travesía',
     },
     worries: {
       disk: {
@@ -207,7 +203,7 @@ export const trip = defineText({
       allow: 'Permitir localização',
     },
     browser: {
-      title: 'Só com esta página aberta',
+      title: 'Só com a página aberta',
       message: 'O navegador deixa de o seguir se fechar ou ocultar a página. No mar, use a app do telemóvel.',
     },
     tracking: 'Em rota · {{duration}}',
@@ -225,10 +221,9 @@ export const trip = defineText({
     },
     ended: {
       title: 'Viagem terminada',
-      unseen: 'A família ainda não o sabe',
-      message:
-        'O fim está guardado e segue quando tiver rede com a app aberta. Até lá, os seus contactos podem ser avisados de que deixou de dar sinal.',
+      unseen: 'A família ainda não o sabe. Deixe a app aberta até ter rede.',
     },
+    refused: 'Parte da viagem foi recusada',
     sheet: {
       title: 'A sua viagem',
       sailed: '{{distance}} em {{duration}}',
@@ -240,7 +235,6 @@ export const trip = defineText({
       noReturn: 'Sem hora de regresso',
       extend: '+{{duration}}',
       otherTime: 'Escolher uma hora',
-      refused: 'O servidor recusou parte da viagem',
     },
     worries: {
       disk: {

@@ -4,8 +4,10 @@ import type { LatLon } from './geo.ts';
 import type { TripInterval } from './profile.ts';
 import { idSchema } from './wire.ts';
 
-export const tripStateSchema = z.enum(['active', 'silent', 'ended']);
-export type TripState = z.infer<typeof tripStateSchema>;
+/** How long a trip may go without a fix before its contacts are told, as `private.is_silent` has it. */
+export function silentAfterS(interval: TripInterval): number {
+  return Math.max(3 * interval, 600);
+}
 
 export interface ReportedFix extends LatLon {
   /** Its place in the track, from 1. A fix that is sent twice is stored once. */

@@ -1,0 +1,92 @@
+import type { Contact } from '@domain/contacts';
+import { LIMITS } from '@domain/limits';
+import type { TripInterval } from '@domain/profile';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import Navigation from 'lucide-react-native/icons/navigation';
+import type { ReactElement } from 'react';
+import { Controller, useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { LapsedNotice } from '@/features/auth';
+import { Button } from '@/shared/components/Button';
+import { Notice } from '@/shared/components/Notice';
+import { Page } from '@/shared/components/Page';
+import { Problem } from '@/shared/components/Problem';
+import { TextField } from '@/shared/components/TextField';
+import { useLocationAccess } from '@/store/usePositionStore';
+import { useTripStore } from '@/store/useTripStore';
+
+import { tripFormSchema } from '../forms';
+import { trips } from '../service';
+import { BrowserNotice } from './BrowserNotice';
+import { ContactChoice } from './ContactChoice';
+import { IntervalChips } from './IntervalChips';
+import { LocationBlock } from './LocationBlock';
+import { ReturnField } from './ReturnField';
+
+interface Props {
+  contacts: Contact[];
+  intervalS: TripInterval;
+}
+
+export function TripForm({ contacts, intervalS }: Props): ReactElement {
+  const { t } = useTranslation();
+  const access = useLocationAccess();
+  const lastChosen = useTripStore(({ ended }) => ended?.contactIds);
+  const linked = contacts.map(({ link_id }) => link_id);
+  const stillLinked = (ids: string[]): string[] => ids.filter((id) => linked.includes(id));
+  const { control, handleSubmit, getValues, setValue } = useForm({
+    resolver: zodResolver(tripFormSchema),
+    defaultValues: { contactIds: stillLinked(lastChosen ?? linked), intervalS, returnAt: '', aboard: '' },
+  });
+  const { errors } = useFormState({ control });
+  const begin = useMutation({ mutationFn: trips.begin });
+
+  function submit(): void {
+    setValue('contactIds', stillLinked(getValues('contactIds')));
+    void handleSubmit((plan) => begin.mutate(plan))();
+  }
+
+  return (
+    <Page
+      title={t('trip.start')}
+      footer={
+        <>
+          {errors.contactIds && <Notice message={t('trip.chooseContact')} />}
+          <Problem error={begin.error} />
+          <Button
+            icon={Navigation}
+            label={t('trip.start')}
+            disabled={access?.level !== 'always'}
+            busy={begin.isPending}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      {access && access.level !== 'always' && <LocationBlock canAsk={access.canAskAgain} />}
+      <LapsedNotice />
+      <Controller
+        control={control}
+        name="contactIds"
+        render={({ field }) => <ContactChoice contacts={contacts} chosen={field.value} onChange={field.onChange} />}
+      />
+      <Controller
+        control={control}
+        name="intervalS"
+        render={({ field }) => <IntervalChips label={t('trip.interval')} value={field.value} onChange={field.onChange} />}
+      />
+      <ReturnField control={control} name="returnAt" />
+      <TextField
+        control={control}
+        name="aboard"
+        label={t('trip.aboard')}
+        inputMode="numeric"
+        maxLength={20}
+        invalid={t('trip.aboardInvalid', { limit: LIMITS.aboard })}
+      />
+      <BrowserNotice />
+    </Page>
+  );
+}

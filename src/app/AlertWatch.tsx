@@ -5,6 +5,7 @@ import { useDriftWatch } from '@/features/drift';
 import { useInboxWatch } from '@/features/inbox';
 import { useLogbookWatch } from '@/features/logbook';
 import { useSosWatch } from '@/features/sos';
+import { useTripWatch } from '@/features/trips';
 
 function OwnAlerts(): null {
   useSosWatch();
@@ -21,12 +22,17 @@ function Logbook(): null {
   return null;
 }
 
+function OwnTrip(): null {
+  useTripWatch();
+  return null;
+}
+
 function SharedDrifts(): null {
   useDriftWatch();
   return null;
 }
 
-/** Brings alerts to the front, and fetches drifts and the logbook. A crash in one leaves the rest of the app. */
+/** Brings alerts to the front, resumes a trip, and fetches drifts and the logbook. A crash in one leaves the rest. */
 export function AlertWatch(): ReactElement {
   return (
     <>
@@ -35,6 +41,9 @@ export function AlertWatch(): ReactElement {
       </ErrorBoundary>
       <ErrorBoundary fallback={null}>
         <IncomingAlerts />
+      </ErrorBoundary>
+      <ErrorBoundary fallback={null}>
+        <OwnTrip />
       </ErrorBoundary>
       <ErrorBoundary fallback={null}>
         <SharedDrifts />

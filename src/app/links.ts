@@ -18,6 +18,7 @@ export const links: LinkingOptions<Routes> = {
       Settings: 'settings',
       OwnDetails: 'profile',
       Contacts: 'contacts',
+      StartTrip: 'start-trip',
       Plans: 'plans',
       About: 'about',
       DeleteAccount: 'delete-account',

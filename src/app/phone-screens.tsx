@@ -7,6 +7,7 @@ import { LoggedAlertScreen, LoggedTripScreen } from '@/features/logbook';
 import { PlansScreen } from '@/features/plans';
 import { AboutScreen, DeleteAccountScreen, OwnDetailsScreen, SettingsScreen } from '@/features/settings';
 import { MaydayScreen, ReportDangerScreen, ReportScreen, SosScreen, TestSosScreen } from '@/features/sos';
+import { StartTripScreen } from '@/features/trips';
 import { EditWaypointScreen, NewWaypointScreen, WaypointScreen } from '@/features/waypoints';
 
 import { Home } from './Home';
@@ -23,6 +24,7 @@ export const phoneScreens = (
     <Stack.Screen name="Report" component={ReportScreen} />
     <Stack.Screen name="IncomingAlert" component={IncomingAlertScreen} />
     <Stack.Screen name="Track" component={TrackScreen} />
+    <Stack.Screen name="StartTrip" component={StartTripScreen} />
     <Stack.Screen name="NewDrift" component={NewDriftScreen} />
     <Stack.Screen name="Drift" component={DriftScreen} />
     <Stack.Screen name="LoggedTrip" component={LoggedTripScreen} />

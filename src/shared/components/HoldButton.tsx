@@ -21,6 +21,8 @@ interface Props {
   /** A screen reader cannot hold, so it is asked this question. */
   confirm: { title: string; message?: string; label: string };
   onHeld: () => void;
+  /** After a tap, which does nothing else. */
+  onTap?: () => void;
   seconds?: number;
   /** Small and white, for a dark banner. */
   compact?: boolean;
@@ -28,7 +30,15 @@ interface Props {
 }
 
 /** A button for what spray or a pocket must not press: it acts only when held to the end. */
-export function HoldButton({ label, confirm, onHeld, seconds = 3, compact, style }: Props): ReactElement {
+export function HoldButton({
+  label,
+  confirm,
+  onHeld,
+  onTap,
+  seconds = 3,
+  compact,
+  style,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const [holding, setHolding] = useState(false);
   const [asking, setAsking] = useState(false);
@@ -77,6 +87,7 @@ export function HoldButton({ label, confirm, onHeld, seconds = 3, compact, style
         onPress={() => {
           // A click with no touch before it comes from assistive technology.
           if (!touched.current) setAsking(true);
+          else onTap?.();
           touched.current = false;
         }}
         style={[styles.button, compact && styles.compact, style]}

@@ -18,6 +18,7 @@ export type Routes = {
   Settings: undefined;
   OwnDetails: undefined;
   Contacts: undefined;
+  StartTrip: undefined;
   Plans: undefined;
   About: undefined;
   DeleteAccount: undefined;

@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LayersButton, SeaPanel, useSeaLayers } from '@/features/sea';
+import { TripControl, useOwnTrack } from '@/features/trips';
 import { PassagePanel, useWaypointShapes } from '@/features/waypoints';
 import { Chart, type ChartHandle } from '@/shared/chart';
 import { IconButton } from '@/shared/components/IconButton';
@@ -27,6 +28,7 @@ export function MapScreen(): ReactElement {
   const focused = useIsFocused();
   const fix = useOwnFix(focused);
   const sea = useSeaLayers(focused);
+  const track = useOwnTrack(focused);
   const waypoints = useWaypointShapes(fix);
   const [tapped, setTapped] = useState<LatLon | null>(null);
   return (
@@ -41,7 +43,7 @@ export function MapScreen(): ReactElement {
             ? [...waypoints.markers, { id: 'tapped', kind: 'time', position: tapped, selected: true }]
             : waypoints.markers
         }
-        lines={waypoints.lines}
+        lines={[...track, ...waypoints.lines]}
         {...waypoints.framing}
         onViewChange={(view) => {
           sea.onViewChange(view);
@@ -51,6 +53,7 @@ export function MapScreen(): ReactElement {
       />
       <View style={[styles.top, { top: insets.top + space.lg }]}>
         <View style={styles.banners}>
+          <TripControl />
           <OwnPosition fix={fix} />
           <ReadinessHint />
         </View>

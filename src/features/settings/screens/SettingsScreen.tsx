@@ -11,6 +11,7 @@ import { LapsedNotice } from '@/features/auth';
 import { PushWarning } from '@/features/inbox';
 import { PlanRow } from '@/features/plans';
 import { SavedSeaRow } from '@/features/sea';
+import { DefaultInterval } from '@/features/trips';
 import { LanguageChips } from '@/shared/components/LanguageChips';
 import { Page } from '@/shared/components/Page';
 import { Problem } from '@/shared/components/Problem';
@@ -54,6 +55,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         />
       </RowGroup>
       <PushWarning />
+      <DefaultInterval />
       <LanguageChips onChange={(language) => change.mutate({ language })} />
       <Problem error={change.error} />
       <RowGroup>

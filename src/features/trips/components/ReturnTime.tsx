@@ -33,7 +33,9 @@ export function ReturnTime({ returnAt }: { returnAt: number | null }): ReactElem
   return (
     <Card style={styles.card}>
       <Text variant="strong" aria-live="polite">
-        {returnAt === null ? t('trip.sheet.noReturn') : t('trip.sheet.dueAt', { time: format.when(returnAt) })}
+        {returnAt === null
+          ? t('trip.sheet.noReturn')
+          : t('trip.sheet.dueAt', { time: format.when(returnAt) })}
       </Text>
       <View style={styles.choices}>
         {returnAt !== null &&
@@ -51,7 +53,10 @@ export function ReturnTime({ returnAt }: { returnAt: number | null }): ReactElem
         <Dialog title={t('trip.sheet.otherTime')} onCancel={() => setChoosing(false)}>
           <ReturnField control={form.control} name="returnAt" />
           <Problem error={change.error} />
-          <Button label={t('common.save')} onPress={form.handleSubmit((chosen) => change.mutate(chosen.returnAt))} />
+          <Button
+            label={t('common.save')}
+            onPress={form.handleSubmit((chosen) => change.mutate(chosen.returnAt))}
+          />
         </Dialog>
       ) : (
         <Problem error={change.error} />

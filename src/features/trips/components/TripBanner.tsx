@@ -38,7 +38,11 @@ export function TripBanner({ trip }: { trip: OwnTrip }): ReactElement {
           style={({ pressed }) => [styles.words, pressed && styles.pressed]}
         >
           <View style={styles.heading}>
-            {worry || behind ? <TriangleAlert size={16} color={palette.amber} /> : <Navigation size={16} color={palette.cyan} />}
+            {worry || behind ? (
+              <TriangleAlert size={16} color={palette.amber} />
+            ) : (
+              <Navigation size={16} color={palette.cyan} />
+            )}
             <Text variant="label" color={palette.white} style={styles.title}>
               {t('trip.tracking', { duration: underWay })}
             </Text>
@@ -55,9 +59,13 @@ export function TripBanner({ trip }: { trip: OwnTrip }): ReactElement {
         <HoldButton
           compact
           label={t('trip.stop.short')}
-          confirm={{ title: t('trip.stop.question'), message: t('trip.stop.consequence'), label: t('trip.stop.confirm') }}
+          confirm={{
+            title: t('trip.stop.question'),
+            message: t('trip.stop.consequence'),
+            label: t('trip.stop.confirm'),
+          }}
           onHeld={end.mutate}
-          onLetGo={() => setHinting(true)}
+          onTap={() => setHinting(true)}
           style={styles.stop}
         />
       </View>
@@ -68,7 +76,12 @@ export function TripBanner({ trip }: { trip: OwnTrip }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', borderRadius: radius.card, backgroundColor: palette.navy, ...floatingShadow },
+  banner: {
+    flexDirection: 'row',
+    borderRadius: radius.card,
+    backgroundColor: palette.navy,
+    ...floatingShadow,
+  },
   words: { flex: 1, justifyContent: 'center', paddingLeft: space.md, paddingVertical: space.sm },
   pressed: { opacity: 0.7 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.xs },

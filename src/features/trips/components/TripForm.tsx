@@ -70,12 +70,16 @@ export function TripForm({ contacts, intervalS }: Props): ReactElement {
       <Controller
         control={control}
         name="contactIds"
-        render={({ field }) => <ContactChoice contacts={contacts} chosen={field.value} onChange={field.onChange} />}
+        render={({ field }) => (
+          <ContactChoice contacts={contacts} chosen={field.value} onChange={field.onChange} />
+        )}
       />
       <Controller
         control={control}
         name="intervalS"
-        render={({ field }) => <IntervalChips label={t('trip.interval')} value={field.value} onChange={field.onChange} />}
+        render={({ field }) => (
+          <IntervalChips label={t('trip.interval')} value={field.value} onChange={field.onChange} />
+        )}
       />
       <ReturnField control={control} name="returnAt" />
       <TextField

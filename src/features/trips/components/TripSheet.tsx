@@ -33,7 +33,10 @@ export function TripSheet({ trip, onClose }: { trip: OwnTrip; onClose: () => voi
       <RowGroup>
         <Row
           icon={Route}
-          title={t('trip.sheet.sailed', { distance: format.miles(trip.distanceM / METRES_PER_NM), duration: underWay })}
+          title={t('trip.sheet.sailed', {
+            distance: format.miles(trip.distanceM / METRES_PER_NM),
+            duration: underWay,
+          })}
           detail={format.line(
             t('trip.sheet.since', { time: format.when(trip.startedAt) }),
             t('trip.sheet.every', { interval: format.duration(trip.intervalS * 1000) }),

@@ -27,7 +27,9 @@ export function useTripStatus(trip: OwnTrip): TripStatus {
 
   const { receipt, lastFix } = trip;
   const count = queued === 1 && now - (lastFix?.at ?? 0) < IN_FLIGHT_MS ? 0 : queued;
-  const sent = receipt?.fixSentAt ? t('trip.sent', { age: format.age(now - receipt.fixSentAt) }) : t('trip.noFixSent');
+  const sent = receipt?.fixSentAt
+    ? t('trip.sent', { age: format.age(now - receipt.fixSentAt) })
+    : t('trip.noFixSent');
   return {
     underWay: format.duration(now - trip.startedAt),
     upload: format.line(receipt ? sent : t('trip.unseen'), count > 0 && t('trip.waiting', { count })),

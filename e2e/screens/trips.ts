@@ -1,0 +1,80 @@
+import { publishDemoSea } from '../../dev/sea/demo';
+import {
+  button,
+  capture,
+  createPerson,
+  field,
+  linkContact,
+  OFF_VIGO,
+  rpc,
+  serviceClient,
+  sql,
+  test,
+  text,
+  uniqueEmail,
+} from '../support';
+import { closeSheet, expectDrawn, showLayer } from '../support/sea';
+import { holdStop, tripBanner } from '../support/trips';
+
+test.beforeAll(() => publishDemoSea(serviceClient()));
+
+test('with no contact and no location', async ({ openApp, t }) => {
+  const { page } = await openApp({ position: null });
+  await button(page, t('trip.start')).waitFor();
+  await capture(page, 'ashore');
+  await button(page, t('trip.start')).click();
+  await text(page, t('trip.blocked.title')).waitFor();
+  await capture(page, 'blocked');
+});
+
+test('from start to stop', async ({ openApp, t, language }) => {
+  const mariner = await createPerson({ language, default_interval_s: 300 });
+  await linkContact(mariner, await createPerson({ display_name: 'Test contact' }));
+  await rpc(mariner, 'invite_contact', { email: uniqueEmail('invited') });
+  const { page, context, moveTo } = await openApp({ as: mariner, prepare: (blank) => blank.clock.install() });
+  await button(page, t('trip.start')).click();
+  await field(page, t('trip.aboard')).waitFor();
+  await capture(page, 'start');
+  await field(page, t('trip.returnAt')).fill('1/1/2020 10:00');
+  await field(page, t('trip.aboard')).fill('0');
+  for (const contact of await page.getByRole('checkbox').all()) await contact.click();
+  await button(page, t('trip.start')).click();
+  await capture(page, 'start-refused');
+
+  await page.getByRole('checkbox').first().click();
+  await field(page, t('trip.returnAt')).fill(new Date(Date.now() + 2 * 3_600_000).toISOString());
+  await field(page, t('trip.aboard')).fill('3');
+  await button(page, t('trip.start')).click();
+  for (const leg of [1, 2, 3]) {
+    await text(page, t('trip.sent', { age: '' })).waitFor();
+    await moveTo({ lat: OFF_VIGO.lat - 0.004 * leg ** 2, lon: OFF_VIGO.lon - 0.02 * leg });
+    await page.clock.fastForward('05:00');
+    await page.waitForResponse(/report_trip/);
+  }
+  await capture(page, 'under-way');
+  await tripBanner(page, t).click();
+  await capture(page, 'details');
+  await button(page, t('trip.sheet.otherTime')).click();
+  await capture(page, 'return-time');
+  await button(page, t('common.cancel')).click();
+  await closeSheet(page, t);
+
+  await sql(`update contact_links set status = 'revoked' where mariner_id = $1`, [mariner.id]);
+  await page.reload();
+  await showLayer(page, t, 'wind');
+  await expectDrawn(page, 'wind');
+  await context.setOffline(true);
+  await page.clock.fastForward('02:00:00');
+  await text(page, t('trip.waiting', { count: 1 })).waitFor();
+  await capture(page, 'crowded');
+  await tripBanner(page, t).click();
+  await capture(page, 'due');
+  await closeSheet(page, t);
+  await holdStop(page, t);
+  await capture(page, 'ended-offline');
+
+  await sql(`update trips set user_id = $2 where user_id = $1`, [mariner.id, (await createPerson()).id]);
+  await context.setOffline(false);
+  await text(page, t('trip.refused')).waitFor();
+  await capture(page, 'refused');
+});

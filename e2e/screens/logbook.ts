@@ -13,14 +13,14 @@ import {
   text,
 } from '../support';
 import { openSection, saveWaypointAs, tab } from '../support/logbook';
-import { tapTheSea } from '../support/sea';
+import { showLayer, tapTheSea } from '../support/sea';
 
 const LONG_NAME = 'Baixo das Negras, ao oeste de Monteagudo';
 const ON_THE_CHART = { mayTruncate: /^(Baixo|Mark)/ };
 
 test('trips and alerts', async ({ openApp, t, language }) => {
   const account = await createPerson({ language });
-  await addTrack((await addPastTrips(account, everyDay(3)))[0], 200);
+  for (const id of await addPastTrips(account, everyDay(3))) await addTrack(id, 200);
   const { page, context } = await openApp({ as: account });
   const back = () => button(page, t('common.back')).click();
   await openSection(page, t, 'trips');
@@ -72,6 +72,8 @@ test('waypoints', async ({ openApp, t, language }) => {
   await button(page, t('common.cancel')).click();
   await button(page, t('waypoints.navigate')).click();
   await capture(page, 'navigate', ON_THE_CHART);
+  await showLayer(page, t, 'wind');
+  await capture(page, 'navigate-layer', ON_THE_CHART);
 
   await addWaypoints(account, 40);
   await context.setOffline(false);

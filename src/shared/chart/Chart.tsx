@@ -93,7 +93,7 @@ export function Chart({
           onViewChange?.(view);
         }}
       />
-      <View style={[styles.foot, { bottom: inset?.bottom ?? 0 }]}>
+      <View style={styles.foot}>
         {base.failed && (
           <Text variant="label" role="status" color={tones.warning.onSoft} style={styles.failure}>
             {t('chart.noCoast')}
@@ -110,7 +110,7 @@ export function Chart({
 const styles = StyleSheet.create({
   chart: { flexGrow: 1, overflow: 'hidden', backgroundColor: SEA_COLOUR },
   absent: { backgroundColor: palette.card },
-  foot: { position: 'absolute', left: 0, right: 0, alignItems: 'flex-end', pointerEvents: 'none' },
+  foot: { position: 'absolute', left: 0, right: 0, bottom: 0, alignItems: 'flex-end', pointerEvents: 'none' },
   failure: {
     margin: space.xs,
     paddingHorizontal: space.sm,

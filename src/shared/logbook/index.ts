@@ -18,18 +18,18 @@ export async function rereadLogbook(section: Section): Promise<void> {
 
 export const logbookCopy = createLogbookCopy({ database, server, onChange: rereadLogbook });
 
-/** Reads from SQLite each time that it comes into sight. While `question` changes, the last answer stays on show. */
+/** Reads from SQLite. While `question` changes, the last answer stays on show. */
 export function useLogbookReading<Answer>(
   section: Section,
   question: unknown,
   read: (accountId: string) => Promise<Answer>,
-  inSight = true,
+  timing?: { enabled?: boolean; staleTime?: number },
 ): UseQueryResult<Answer> {
   const accountId = useAccountId();
   return useQuery({
     queryKey: ['logbook', section, accountId, question],
     queryFn: () => read(accountId),
     placeholderData: keepPreviousData,
-    enabled: inSight,
+    ...timing,
   });
 }

@@ -4,9 +4,9 @@ import { describe, expect, test, vi } from 'vitest';
 
 import { createLogbookCopy } from '@/shared/logbook/logbook-copy';
 
-import { createOperator, createPersonOn, rpc, sql } from '../../../dev/stack';
+import { buyPlan, changeSubscription, createOperator, createPersonOn, rpc, sql } from '../../../dev/stack';
 import { addPastTrips, addTrack, addWaypoints, everyDay } from '../../../dev/stack/logbook';
-import { onIncident } from '../../support/alerts';
+import { onIncident, SPOT } from '../../support/alerts';
 import { logbookPhone, setPlan } from '../../support/logbook';
 import { requestsOf, sendSos } from '../../support/phone';
 
@@ -69,18 +69,21 @@ describe('history', () => {
   });
 
   test('a downgrade and then an upgrade shows everything again', async () => {
-    const mariner = await createPersonOn('pro_plus');
+    const mariner = await createPersonOn('free');
     await Promise.all([addPastTrips(mariner, DAYS), addAlerts(mariner, DAYS), addWaypoints(mariner, 70)]);
     const { sync } = await logbookPhone(mariner);
-    const shownOn = async (plan) =>
-      (await setPlan(mariner, plan)) && Promise.all(SECTIONS.map((section) => sync(section)));
+    const shown = () => Promise.all(SECTIONS.map((section) => sync(section)));
     const counts = (lists) => lists.map(({ length }) => length);
 
-    const all = await shownOn('pro_plus');
+    await buyPlan(mariner, 'proplus_m');
+    const all = await shown();
     expect(counts(all)).toEqual([5, 5, 70]);
-    expect(counts(await shownOn('free'))).toEqual([1, 0, 0]);
-    expect(counts(await shownOn('pro'))).toEqual([3, 3, 50]);
-    expect(await shownOn('pro_plus')).toEqual(all);
+    await changeSubscription(mariner, 'expire');
+    expect(counts(await shown())).toEqual([1, 0, 0]);
+    await buyPlan(mariner, 'pro_m');
+    expect(counts(await shown())).toEqual([3, 3, 50]);
+    await buyPlan(mariner, 'proplus_y');
+    expect(await shown()).toEqual(all);
   });
 });
 
@@ -148,6 +151,24 @@ test('a reading that the server made before a deletion does not bring the waypoi
     return reply;
   });
   expect(await sync('waypoints')).toEqual([]);
+});
+
+test('nor does the late reply to a try that a reconnection overtook', async () => {
+  const mariner = await createPersonOn('pro');
+  const { phone, waypoints, read } = await logbookPhone(mariner);
+  const { rpc: ask } = phone.app.server;
+  let deliver;
+  vi.spyOn(phone.app.server, 'rpc').mockImplementationOnce((...call) =>
+    ask(...call).then((reply) => new Promise((resolve) => (deliver = () => resolve(reply)))),
+  );
+  const id = await waypoints.add(mariner.id, 'Reef', SPOT);
+  await phone.advance(0);
+  await waypoints.remove(mariner.id, id);
+  phone.reportLink();
+  await phone.advance(0);
+  deliver();
+  await phone.advance(0);
+  expect(await read('waypoints')).toEqual([]);
 });
 
 test('an alert is in the logbook from when it is queued, always with the latest that is known', async () => {

@@ -12,7 +12,7 @@ interface History<Entry> {
   onEndReached: (shown: number) => void;
 }
 
-/** The trips or alerts within the plan's history. */
+/** The trips or alerts within the plan's history, read again whenever they come into sight. */
 export function useHistory<Entry>(
   section: 'trips' | 'alerts',
   newest: (accountId: string, count: number, since: number) => Promise<Entry[]>,
@@ -23,7 +23,7 @@ export function useHistory<Entry>(
     section,
     { count, plan },
     (accountId) => newest(accountId, count, historySince(section, limits, Date.now())),
-    useIsFocused(),
+    { enabled: useIsFocused() },
   );
   return { entries: data, error, onEndReached };
 }

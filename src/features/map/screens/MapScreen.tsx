@@ -82,7 +82,9 @@ export function MapScreen(): ReactElement {
         </View>
       </View>
       <View style={styles.foot}>
-        {waypoints.destination && <PassagePanel destination={waypoints.destination} own={fix} />}
+        {waypoints.destination && (
+          <PassagePanel destination={waypoints.destination} own={fix} compact={Boolean(sea.coloured)} />
+        )}
         <SeaPanel sea={sea} />
       </View>
       {tapped && <PointSheet position={tapped} onClose={() => setTapped(null)} />}

@@ -16,25 +16,28 @@ const CLOSE_METRES = 500;
 interface Props {
   place: LatLon;
   own: DeviceFix | null;
+  compact?: boolean;
 }
 
-export function PassageFacts({ place, own }: Props): ReactElement {
+export function PassageFacts({ place, own, compact }: Props): ReactElement {
   const { t, format } = useWording();
   const now = useNow();
   if (!own) return <Text variant="caption">{t('waypoints.passage.noPosition')}</Text>;
   const { bearing, metres, eta } = passageTo(place, own, now);
+  const distance =
+    metres < CLOSE_METRES ? `${format.number(metres)} m` : format.miles(metres / METRES_PER_NM);
   return (
     <>
-      <Figures
-        figures={[
-          { label: t('waypoints.passage.bearing'), value: formatBearing(bearing) },
-          {
-            label: t('logbook.distance'),
-            value:
-              metres < CLOSE_METRES ? `${format.number(metres)} m` : format.miles(metres / METRES_PER_NM),
-          },
-        ]}
-      />
+      {compact ? (
+        <Text variant="heading">{format.line(formatBearing(bearing), distance)}</Text>
+      ) : (
+        <Figures
+          figures={[
+            { label: t('waypoints.passage.bearing'), value: formatBearing(bearing) },
+            { label: t('logbook.distance'), value: distance },
+          ]}
+        />
+      )}
       <Text variant="caption" color={eta === 'old_fix' ? palette.ochre : palette.ink}>
         {typeof eta === 'string'
           ? t(`waypoints.passage.${eta}`, { age: format.age(now - own.at) })

@@ -17,18 +17,22 @@ import { PassageFacts } from './PassageFacts';
 interface Props {
   destination: Waypoint;
   own: DeviceFix | null;
+  /** Leaves room for a sea layer's card. */
+  compact: boolean;
 }
 
 /** The card on the Map while navigating to a waypoint. */
-export function PassagePanel({ destination, own }: Props): ReactElement {
+export function PassagePanel({ destination, own, compact }: Props): ReactElement {
   const { t } = useTranslation();
   const change = useDestinationChange();
   return (
     <Card style={styles.panel}>
-      <Text variant="strong" role="heading" style={styles.name}>
-        {destination.name}
-      </Text>
-      <PassageFacts place={destination} own={own} />
+      {!compact && (
+        <Text variant="strong" role="heading" style={styles.name}>
+          {destination.name}
+        </Text>
+      )}
+      <PassageFacts place={destination} own={own} compact={compact} />
       <Problem error={change.error} />
       <View style={styles.corner}>
         <IconButton icon={X} label={t('waypoints.passage.stop')} onPress={() => change.mutate(null)} />

@@ -1,6 +1,6 @@
 import type { LatLon } from '@domain/geo';
 import type { Waypoint } from '@domain/waypoint';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import {
@@ -17,7 +17,7 @@ import { useWaypoints } from './useWaypoints';
 /** Past this many, names would hide the chart, and a phone's map slows with each marker. */
 const CROWD = 30;
 const SPACING_IN_A_CROWD = 64;
-const UNDER_CARDS = { top: 80, bottom: 170 };
+const UNDER_CARDS = { top: 140, bottom: 170 };
 
 interface WaypointShapes {
   markers: ChartMarker[];
@@ -37,6 +37,7 @@ function thinned(markers: ChartMarker[], view: ChartView): ChartMarker[] {
 /** The waypoints on the Map, and the line to the one being navigated to. */
 export function useWaypointShapes(own: LatLon | null): WaypointShapes {
   const navigation = useNavigation();
+  const focused = useIsFocused();
   const { waypoints } = useWaypoints();
   const destinationId = useDestinationId();
   const [view, onViewChange] = useState<ChartView>();
@@ -58,7 +59,8 @@ export function useWaypointShapes(own: LatLon | null): WaypointShapes {
     markers: destination ? [...markers, { ...toMarker(destination), selected: true }] : markers,
     lines: points.length === 2 ? [{ id: 'passage', kind: 'bearing', points }] : [],
     framing: destination && {
-      fit: { key: `${destination.id} ${points.length}`, points },
+      // A phone's map may miss a move made while another screen covers it.
+      fit: { key: `${destination.id} ${points.length}`, points: focused ? points : [] },
       inset: UNDER_CARDS,
     },
   };

@@ -1,5 +1,5 @@
 import { latLonSchema } from '@domain/geo';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Page } from '@/shared/components/Page';
@@ -18,7 +18,10 @@ export function NewWaypointScreen({ route }: ScreenProps<'NewWaypoint'>): ReactE
   const save = useWaypointChange((accountId, { name, position }: WaypointValues) =>
     waypointBook.add(accountId, name, position),
   );
-  if (full && save.isIdle) {
+  // The last place may go while the form is open, and what was typed must stay.
+  const [hadRoom, setHadRoom] = useState(false);
+  if (full === false && !hadRoom) setHadRoom(true);
+  if (full && !hadRoom) {
     return (
       <Page title={t('waypoints.new')}>
         <WaypointLimit />

@@ -53,7 +53,7 @@ export const logbook = defineText({
       'Tu plan solo muestra las alertas abiertas. Las demás se conservan y se ven con Pro y Pro+.',
     noTrips: {
       title: 'No hay travesías que mostrar',
-      message: 'Inicia una travesía en el Mapa. Su derrota se guarda aquí.',
+      message: 'Inicia una travesía en el Mapa. Su recorrido se guarda aquí.',
     },
     noAlerts: {
       title: 'No hay alertas que mostrar',
@@ -69,9 +69,9 @@ export const logbook = defineText({
       started: 'Inicio',
       ended: 'Fin',
       aboard: '{{number}} a bordo',
-      trackNotHere: 'La derrota aún no está en este teléfono',
+      trackNotHere: 'El recorrido aún no está en este teléfono',
       noTrack: 'Esta travesía no tiene posiciones registradas.',
-      partTrack: 'Parte de la derrota no ha llegado desde el teléfono que la registró.',
+      partTrack: 'Parte del recorrido no ha llegado desde el teléfono que lo registró.',
     },
     alert: {
       name: 'Alerta',

@@ -19,7 +19,7 @@ export function openLogbook({ app }: Phone): PhoneLogbook {
   const copy = createLogbookCopy({ ...app, onChange: () => undefined });
   return {
     copy,
-    trips: createTripLog({ ...app, copy }),
+    trips: createTripLog({ ...app, copy, recorder: app.trips }),
     alerts: createAlertLog(copy, app.sos.history),
     waypoints: createWaypointBook({ ...app, copy, newId: randomUUID }),
   };

@@ -1,4 +1,5 @@
 export { SosButton } from './components/SosButton';
+export { PHASE_LOOKS } from './hooks/useHeadline';
 export { useOwnBanners } from './hooks/useOwnBanners';
 export { useSosWatch } from './hooks/useSosWatch';
 export { MaydayScreen } from './screens/MaydayScreen';

@@ -3,4 +3,4 @@ export { TripControl } from './components/TripControl';
 export { useOwnTrack } from './hooks/useOwnTrack';
 export { useTripWatch } from './hooks/useTripWatch';
 export { StartTripScreen } from './screens/StartTripScreen';
-export { startTrips } from './service';
+export { startTrips, trips } from './service';

@@ -1,14 +1,23 @@
 import { PLAN_LIMITS } from '@domain/entitlement';
+import { METRES_PER_NM } from '@domain/geo';
 import { historySince } from '@domain/logbook';
 import { describe, expect, test, vi } from 'vitest';
 
 import { createLogbookCopy } from '@/shared/logbook/logbook-copy';
 
-import { buyPlan, changeSubscription, createOperator, createPersonOn, rpc, sql } from '../../../dev/stack';
+import {
+  buyPlan,
+  changeSubscription,
+  createOperator,
+  createPersonOn,
+  rpc,
+  sql,
+  uniqueEmail,
+} from '../../../dev/stack';
 import { addPastTrips, addTrack, addWaypoints, everyDay } from '../../../dev/stack/logbook';
-import { onIncident, SPOT } from '../../support/alerts';
+import { northOf, onIncident, SPOT } from '../../support/alerts';
 import { logbookPhone, setPlan } from '../../support/logbook';
-import { requestsOf, sendSos } from '../../support/phone';
+import { MINUTE, requestsOf, sendSos } from '../../support/phone';
 
 const SECTIONS = ['trips', 'alerts', 'waypoints'];
 const READINGS = /rpc\/read_logbook/;
@@ -126,6 +135,35 @@ describe('a new phone', () => {
     phone.setAirplaneMode(true);
     expect(await trips.track(mariner.id, trip)).toEqual(whole);
   });
+});
+
+test('a trip sailed with no signal is in the logbook at once, and later on the other phone', async () => {
+  const mariner = await createPersonOn('free');
+  const { contacts } = await rpc(mariner, 'invite_contact', { email: uniqueEmail() });
+  const { phone, trips, read, sync } = await logbookPhone(mariner, { position: SPOT, airplaneMode: true });
+  await phone.app.trips.begin({
+    contactIds: [contacts[0].link_id],
+    intervalS: 300,
+    returnAt: null,
+    aboard: 2,
+  });
+  for (const miles of [0, 1, 2]) {
+    phone.hardware.position = northOf(SPOT, miles);
+    await phone.advance(10 * MINUTE);
+  }
+  await phone.app.trips.end();
+  const [trip] = await read('trips');
+  expect(trip.distance_m / METRES_PER_NM).toBeCloseTo(2);
+  expect(Date.parse(trip.ended_at) - Date.parse(trip.started_at)).toBe(30 * MINUTE);
+  const track = await trips.track(mariner.id, trip);
+  expect([track.length, track[0], track.at(-1)]).toEqual([trip.fixes, SPOT, northOf(SPOT, 2)]);
+
+  phone.setAirplaneMode(false);
+  expect(await sync('trips')).toEqual([trip]);
+  const other = await logbookPhone(mariner);
+  const [restored] = await other.sync('trips');
+  expect(restored).toMatchObject({ id: trip.id, aboard: 2, distance_m: expect.closeTo(trip.distance_m, 0) });
+  expect(await other.trips.track(mariner.id, restored)).toHaveLength(track.length);
 });
 
 test('a check fetches only the part that has changed', async () => {

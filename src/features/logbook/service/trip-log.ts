@@ -21,11 +21,12 @@ interface Setup {
   database: Database;
   server: Server;
   copy: LogbookCopy;
+  recorder: { track(tripId: string, afterSeq: number): Promise<LatLon[]> };
 }
 
 type TripRow = Omit<LoggedTrip, 'started_at' | 'ended_at'> & { started_at: number; ended_at: number | null };
 
-export function createTripLog({ database, server, copy }: Setup): TripLog {
+export function createTripLog({ database, server, copy, recorder }: Setup): TripLog {
   const saved = savedValuesIn(database);
 
   async function recordedHere(accountId: string, clause: string, value: SqlValue): Promise<LoggedTrip[]> {
@@ -64,10 +65,7 @@ export function createTripLog({ database, server, copy }: Setup): TripLog {
       (await recordedHere(accountId, 'AND id = ?', id))[0] ?? copy.find(accountId, 'trips', id),
 
     async track(accountId, { id, fixes }, signal) {
-      const recorded = await database.all<LatLon>(
-        'SELECT lat, lon FROM trip_fixes WHERE trip_id = ? AND account_id = ? ORDER BY seq',
-        [id, accountId],
-      );
+      const recorded = await recorder.track(id, 0);
       if (recorded.length > 0) return recorded;
       const kept = (await saved.read(accountId, `track/${id}`, loggedTrackSchema)) ?? [];
       const track =

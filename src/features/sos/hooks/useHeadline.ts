@@ -18,7 +18,7 @@ import { useWaitingWords } from './useWaitingWords';
 
 type Phase = Exclude<AlertPhase, 'countdown'>;
 
-const LOOKS: Record<Phase, Pick<Headline, 'tone' | 'icon'>> = {
+export const PHASE_LOOKS: Record<Phase, Pick<Headline, 'tone' | 'icon'>> = {
   queued: { tone: 'warning', icon: Clock },
   failed: { tone: 'warning', icon: TriangleAlert },
   sent: { tone: 'navy', icon: Send },
@@ -60,7 +60,7 @@ export function useHeadline(): (alert: OwnAlert) => Headline {
   return (alert) => {
     const stage = phaseOf(alert);
     const phase = stage === 'countdown' ? 'queued' : stage;
-    const headline = { ...LOOKS[phase], title: title(alert, phase), message: message(alert, phase) };
+    const headline = { ...PHASE_LOOKS[phase], title: title(alert, phase), message: message(alert, phase) };
     if (alert.kind === 'test') return { ...headline, tone: 'info' };
     if (waiting.noSignal && (phase === 'queued' || phase === 'cancelling'))
       return { ...headline, icon: WifiOff };

@@ -141,7 +141,9 @@ test('the mail’s link opens the drift for a Free user, who cannot calculate on
   await expect(text(page, 'This drift is not in your account')).toBeVisible();
 });
 
-test('the form opens on a given point, and a tap on the chart moves it', async ({ openApp }) => {
+test('the form opens on a given point, a tap moves it, and a typed one is not lost unasked', async ({
+  openApp,
+}) => {
   const { page } = await openApp({ path: '/new-drift?lat=41.5&lon=-10.5' });
   await expect(field(page, 'Start point')).toHaveValue('41° 30.00′ N 010° 30.00′ W');
   await page
@@ -149,4 +151,9 @@ test('the form opens on a given point, and a tap on the chart moves it', async (
     .filter({ visible: true })
     .click({ position: { x: 140, y: 70 } });
   await expect(field(page, 'Start point')).toHaveValue(/^41° 3\d\.\d\d′ N 010° 3[1-9]\.\d\d′ W$/);
+
+  await field(page, 'Start point').fill('42 10,84 N');
+  await button(page, 'Back').click();
+  await button(page, 'Cancel').click();
+  await expect(field(page, 'Start point')).toHaveValue('42 10,84 N');
 });

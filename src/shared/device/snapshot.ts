@@ -5,5 +5,7 @@ import { captureRef } from 'react-native-view-shot';
 
 /** A view as a PNG. On Android it must not be `collapsable`, and a map in it would come out blank. */
 export async function snapshot(view: RefObject<View | null>): Promise<Uint8Array> {
-  return strToU8(atob(await captureRef(view, { format: 'png', result: 'base64' })), true);
+  // On iOS the default way of capturing gives a blank picture of a large view, and reports success.
+  const png = await captureRef(view, { format: 'png', result: 'base64', useRenderInContext: true });
+  return strToU8(atob(png), true);
 }

@@ -30,7 +30,7 @@ export function Poster({ drift, order }: Props): ReactElement {
     ...drift.notes.slice(0, 1).map(({ message }) => ({ heading: t('drift.fromRescue'), lines: [message] })),
     ...days.map(({ period, headline, details }) => ({ heading: period, lines: [headline, ...details] })),
     { heading: facts.outcome, lines: [facts.outcomeNote, drift.area_cut_short && t('drift.areaCutShort')] },
-    { lines: [drift.demo && t('drift.demoWarning'), ...facts.data] },
+    { lines: [drift.demo && t('drift.demoWarning'), ...facts.data.map(({ source }) => source)] },
     { heading: t('common.appName'), lines: [t('common.disclaimer')] },
   ];
   return (

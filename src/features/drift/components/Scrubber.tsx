@@ -1,6 +1,5 @@
 import type { DriftRun } from '@domain/drift';
-import { HOUR_MS, lineEnd, lineUntil } from '@domain/drift-course';
-import { formatPosition } from '@domain/notation';
+import { HOUR_MS, lineEnd, searchPointAt, searchRadiusNm } from '@domain/drift-course';
 import Slider from '@react-native-community/slider';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
@@ -8,6 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/shared/components/Button';
 import { IconButton } from '@/shared/components/IconButton';
 import { Text } from '@/shared/components/Text';
 import type { DeviceFix } from '@/shared/device/fix';
@@ -15,7 +15,7 @@ import { useNow } from '@/shared/hooks/useNow';
 import { useFormat } from '@/shared/i18n/useFormat';
 import { palette, radius, space, touch } from '@/shared/theme';
 
-import { useLeg } from '../hooks/useDriftWords';
+import { unbroken, useFactWords, useLeg } from '../hooks/useDriftWords';
 import type { Playback } from '../hooks/usePlayback';
 
 interface Props {
@@ -33,10 +33,19 @@ export function Scrubber({
   const format = useFormat();
   const leg = useLeg();
   const now = useNow();
-  const point = lineEnd({ path: lineUntil(drift, time ?? to) });
+  const { outcome } = useFactWords(drift);
+  const point = searchPointAt(drift, time ?? from);
   const hourOf = (moment: number): number => Math.ceil((moment - from) / HOUR_MS);
   const moment = time === undefined ? t('drift.detail.whole') : `${format.day(time)} ${format.time(time)}`;
-  const position = formatPosition(point);
+  const position = unbroken(point);
+  const pastLandfall = Date.parse(point.t) > Date.parse(lineEnd(drift).t);
+  const lines =
+    time === undefined
+      ? [outcome, `${t('drift.start')}: ${position}`]
+      : [
+          pastLandfall ? t('drift.middle', { position }) : position,
+          t('drift.within', { distance: format.miles(searchRadiusNm(drift, point)) }),
+        ];
   return (
     <View>
       <View style={styles.controls}>
@@ -62,10 +71,13 @@ export function Scrubber({
           thumbTintColor={palette.navy}
           style={styles.slider}
         />
+        {from <= now && now <= to && (
+          <Button variant="secondary" label={t('drift.detail.now')} onPress={() => seek(now)} />
+        )}
       </View>
       <Text variant="strong">{moment}</Text>
       <Text variant="caption" selectable>
-        {point === lineEnd(drift) ? t('drift.ends', { position }) : position}
+        {lines.join('\n')}
       </Text>
       {own && (
         <Text variant="caption">

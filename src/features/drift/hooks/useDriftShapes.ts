@@ -1,5 +1,5 @@
 import type { DriftRun } from '@domain/drift';
-import { lineEnd, lineUntil, markedPoints } from '@domain/drift-course';
+import { lineUntil, markedPoints, searchPointAt } from '@domain/drift-course';
 import { areaAt } from '@domain/drift-days';
 
 import type { ChartArea, ChartLine, ChartMarker, ChartProps } from '@/shared/chart';
@@ -23,7 +23,7 @@ export function useDriftShapes(drift: DriftRun | undefined, time?: number): Drif
       .map((position, at): ChartMarker => ({ id: `drift-mark-${at}`, kind: 'time', position })),
   ];
   if (time !== undefined)
-    markers.push({ id: 'drift-now', kind: 'time', position: lineEnd({ path }), selected: true });
+    markers.push({ id: 'drift-now', kind: 'time', position: searchPointAt(drift, time), selected: true });
   return {
     markers,
     lines: path.length > 1 ? [{ id: 'drift', kind: 'drift', points: path }] : [],

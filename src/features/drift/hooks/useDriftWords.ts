@@ -1,5 +1,5 @@
-import type { DriftRun } from '@domain/drift';
-import { lineEnd, searchRadiusNm } from '@domain/drift-course';
+import type { DriftPoint, DriftRun } from '@domain/drift';
+import { lineEnd, searchPointAt, searchRadiusNm } from '@domain/drift-course';
 import { driftDays } from '@domain/drift-days';
 import { areaCaption, driftTitle } from '@domain/drift-words';
 import { distanceNm, type LatLon, trueBearing } from '@domain/geo';
@@ -37,6 +37,8 @@ export function useDayWords(drift: DriftRun, utc?: boolean): DayWords[] {
   const { t } = useTranslation();
   const format = useFormat();
   const leg = useLeg();
+  const within = (point: DriftPoint): string =>
+    t('drift.within', { distance: format.miles(searchRadiusNm(drift, point)) });
   return driftDays(drift, deviceTimeZone()).map(({ t: end, point }, index, days) => {
     const from = days[index - 1]?.point ?? drift.path[0];
     const hours = { from: format.time(from.t), to: format.time(end) };
@@ -50,16 +52,18 @@ export function useDayWords(drift: DriftRun, utc?: boolean): DayWords[] {
     };
     if (from === point && index === 0)
       return { ...day, headline: t('drift.start'), details: [formatPosition(point)] };
-    if (from === point) return { ...day, headline: t('drift.areaGoesOn'), details: [] };
+    if (from === point) {
+      const middle = searchPointAt(drift, day.time);
+      const details = [t('drift.middle', { position: unbroken(middle) }), within(middle)];
+      return { ...day, headline: t('drift.areaGoesOn'), details };
+    }
     const landed = drift.outcome === 'ashore' && point === lineEnd(drift);
     return {
       ...day,
       headline: t('drift.towards', leg(from, point)),
       details: [
         t('drift.ends', { position: unbroken(point) }),
-        landed
-          ? format.line(t('drift.outcomes.ashore'), format.time(point.t))
-          : t('drift.within', { distance: format.miles(searchRadiusNm(drift, point)) }),
+        landed ? format.line(t('drift.outcomes.ashore'), format.time(point.t)) : within(point),
       ],
     };
   });
@@ -74,7 +78,8 @@ interface FactWords {
   outcome: string;
   outcomeNote: string;
   caption: string;
-  data: string[];
+  /** The age is apart, since it would go stale in a file. */
+  data: { source: string; age: string }[];
 }
 
 export function useFactWords(drift: DriftRun, utc?: boolean): FactWords {
@@ -88,13 +93,13 @@ export function useFactWords(drift: DriftRun, utc?: boolean): FactWords {
     outcome: format.line(t(`drift.outcomes.${drift.outcome}`), dayTime(end), utc && format.utc(end)),
     outcomeNote: t(`drift.outcomeNotes.${drift.outcome}`),
     caption: areaCaption(drift, language),
-    data: drift.data.map(({ field, name, imported_at }) =>
-      t('drift.dataLine', {
+    data: drift.data.map(({ field, name, imported_at }) => ({
+      source: t('drift.dataLine', {
         field: t(`drift.fields.${field}`),
         name,
         when: dayTime(imported_at),
-        age: format.age(now - Date.parse(imported_at)),
       }),
-    ),
+      age: format.age(now - Date.parse(imported_at)),
+    })),
   };
 }

@@ -37,6 +37,14 @@ export function DriftsScreen(): ReactElement {
     drift,
     opensDay: at === 0 || !isSameDay(drift.listed_at, drifts[at - 1].listed_at),
   }));
+  const offer =
+    allowance?.left === 0 ? (
+      <AllowanceLock {...allowance} />
+    ) : (
+      <Button icon={Route} label={t('drift.calculate')} onPress={() => navigation.navigate('NewDrift')} />
+    );
+  // On Free every drift is the rescue team's, and the offer of a plan must not push it out of sight.
+  const offerLast = allowance?.limit === 0 && entries.length > 0;
   return (
     <Page tab fill title={t('common.tabs.drift')}>
       <FlashList
@@ -48,15 +56,7 @@ export function DriftsScreen(): ReactElement {
         onEndReached={older.loadMore}
         ListHeaderComponent={
           <View style={styles.head}>
-            {allowance?.left === 0 ? (
-              <AllowanceLock {...allowance} />
-            ) : (
-              <Button
-                icon={Route}
-                label={t('drift.calculate')}
-                onPress={() => navigation.navigate('NewDrift')}
-              />
-            )}
+            {!offerLast && offer}
             <Problem error={error} title={t('drift.list.unchecked')} onRetry={refetch} />
             {!latest && !error && <LoadingCards />}
             {latest?.length === 0 && (
@@ -81,6 +81,7 @@ export function DriftsScreen(): ReactElement {
         ListFooterComponent={
           <View style={styles.entry}>
             {older.loading ? <LoadingCards /> : <Problem error={older.error} onRetry={older.loadMore} />}
+            {offerLast && offer}
           </View>
         }
       />

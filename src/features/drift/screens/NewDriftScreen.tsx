@@ -2,9 +2,11 @@ import { latLonSchema } from '@domain/geo';
 import { useIsFocused } from '@react-navigation/native';
 import Route from 'lucide-react-native/icons/route';
 import { type ReactElement, useEffect } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/shared/components/Button';
+import { DiscardGuard } from '@/shared/components/DiscardGuard';
 import { Page } from '@/shared/components/Page';
 import { Problem } from '@/shared/components/Problem';
 import { Text } from '@/shared/components/Text';
@@ -22,6 +24,7 @@ export function NewDriftScreen({ navigation, route }: ScreenProps<'NewDrift'>): 
   const { t } = useTranslation();
   const allowance = useDriftAllowance();
   const form = useDriftForm({ start: latLonSchema.safeParse(route.params).data });
+  const { dirtyFields } = useFormState({ control: form.control });
   const run = useRunDrift(null, adoptDrift);
 
   // An SOS or an incoming alert may have come up meanwhile, and must stay in front.
@@ -60,6 +63,7 @@ export function NewDriftScreen({ navigation, route }: ScreenProps<'NewDrift'>): 
           {t('drift.form.left', { left: allowance.left, limit: allowance.limit })}
         </Text>
       )}
+      <DiscardGuard unsaved={Boolean(dirtyFields.start) && !underWay} />
     </Page>
   );
 }

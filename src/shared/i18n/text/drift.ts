@@ -13,8 +13,9 @@ export const drift = defineText({
     until: 'until {{to}}',
     ends: 'Ends {{position}}',
     within: 'Search within {{distance}} of that point',
-    areaGoesOn: 'The line has ended; the search area still moves',
-    dataLine: '{{field}}: {{name}}, imported {{when}} ({{age}})',
+    areaGoesOn: 'If it misses the coast',
+    middle: 'Middle of the area {{position}}',
+    dataLine: '{{field}}: {{name}}, imported {{when}}',
     list: {
       emptyTitle: 'No drifts yet',
       emptyMessage:
@@ -41,6 +42,7 @@ export const drift = defineText({
       play: 'Play the drift',
       pause: 'Pause',
       time: 'Time along the drift',
+      now: 'Now',
       whole: 'Whole drift',
       fromYou: '{{distance}} from your position ({{age}}), bearing {{bearing}}',
       notHere: 'This drift is not on the phone yet',
@@ -63,8 +65,9 @@ export const drift = defineText({
     until: 'hasta las {{to}}',
     ends: 'Termina en {{position}}',
     within: 'Busca a menos de {{distance}} de ese punto',
-    areaGoesOn: 'La línea ha terminado; la zona de búsqueda sigue moviéndose',
-    dataLine: '{{field}}: {{name}}, importado el {{when}} ({{age}})',
+    areaGoesOn: 'Si no toca la costa',
+    middle: 'Centro de la zona {{position}}',
+    dataLine: '{{field}}: {{name}}, importado el {{when}}',
     list: {
       emptyTitle: 'Aún no hay derivas',
       emptyMessage:
@@ -91,6 +94,7 @@ export const drift = defineText({
       play: 'Reproducir la deriva',
       pause: 'Pausar',
       time: 'Hora de la deriva',
+      now: 'Ahora',
       whole: 'Toda la deriva',
       fromYou: 'A {{distance}} de tu posición ({{age}}), demora {{bearing}}',
       notHere: 'Esta deriva aún no está en el móvil',
@@ -113,8 +117,9 @@ export const drift = defineText({
     until: 'até às {{to}}',
     ends: 'Termina em {{position}}',
     within: 'Procure até {{distance}} desse ponto',
-    areaGoesOn: 'A linha terminou; a área de busca continua a mover-se',
-    dataLine: '{{field}}: {{name}}, importado a {{when}} ({{age}})',
+    areaGoesOn: 'Se não der à costa',
+    middle: 'Centro da área {{position}}',
+    dataLine: '{{field}}: {{name}}, importado a {{when}}',
     list: {
       emptyTitle: 'Ainda não há derivas',
       emptyMessage:
@@ -141,6 +146,7 @@ export const drift = defineText({
       play: 'Reproduzir a deriva',
       pause: 'Pausar',
       time: 'Hora da deriva',
+      now: 'Agora',
       whole: 'Toda a deriva',
       fromYou: 'A {{distance}} da sua posição ({{age}}), azimute {{bearing}}',
       notHere: 'Esta deriva ainda não está no telemóvel',

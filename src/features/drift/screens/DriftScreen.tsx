@@ -1,3 +1,4 @@
+import { driftHeading } from '@domain/drift-words';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,21 +7,21 @@ import { BlankState } from '@/shared/components/BlankState';
 import { LoadingCards } from '@/shared/components/LoadingCards';
 import { Page } from '@/shared/components/Page';
 import { Problem } from '@/shared/components/Problem';
+import { useLanguage } from '@/shared/i18n/useLanguage';
 import type { ScreenProps } from '@/shared/navigation/routes';
 import { isRefusal } from '@/shared/supabase/server-error';
 
 import { DriftViewer } from '../components/DriftViewer';
 import { ShareBar } from '../components/ShareBar';
-import { useDriftTitle } from '../hooks/useDriftWords';
 import { useOpenDrift } from '../hooks/useOpenDrift';
 
 export function DriftScreen({ route }: ScreenProps<'Drift'>): ReactElement {
   const { t } = useTranslation();
-  const title = useDriftTitle();
+  const language = useLanguage();
   const { drift, error, retry } = useOpenDrift(route.params.id);
   if (drift) {
     return (
-      <Page key={drift.id} fill title={title(drift)} footer={<ShareBar drift={drift} />}>
+      <Page key={drift.id} fill title={driftHeading(drift, language)} footer={<ShareBar drift={drift} />}>
         <DriftViewer drift={drift} />
       </Page>
     );

@@ -110,6 +110,11 @@ export function driftTitle(drift: Pick<DriftRun, 'object_type' | 'hours'>, langu
   return `${DRIFT_WORDS[language].objects[drift.object_type]} · ${drift.hours} h`;
 }
 
+/** The same for large type, where it may wrap: the `h` stays with its number. */
+export function driftHeading(drift: DriftRun, language: Language): string {
+  return driftTitle(drift, language).replace(/ h$/, '\u00a0h');
+}
+
 /** What must be said wherever the search area shows. */
 export function areaCaption(
   drift: Pick<DriftRun, 'object_type' | 'area_cut_short'>,

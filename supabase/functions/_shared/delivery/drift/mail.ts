@@ -3,7 +3,13 @@ import { whomToCall } from '../../domain/call-advice.ts';
 import type { DriftPoint } from '../../domain/drift.ts';
 import { lineEnd } from '../../domain/drift-course.ts';
 import { driftKmz, KMZ_TYPE } from '../../domain/drift-kmz.ts';
-import { areaCaption, DEMO_MARK, DRIFT_WORDS, driftFileName, driftTitle } from '../../domain/drift-words.ts';
+import {
+  areaCaption,
+  DEMO_MARK,
+  DRIFT_WORDS,
+  driftFileName,
+  driftHeading,
+} from '../../domain/drift-words.ts';
 import { distanceNm, trueBearing } from '../../domain/geo.ts';
 import { formatBearing, formatLatitude, formatLongitude } from '../../domain/notation.ts';
 import { readerFormat } from '../../domain/reader-format.ts';
@@ -67,7 +73,7 @@ export async function driftMail(notice: Notice): Promise<MailContent> {
       tone: 'plain',
       subject: share.title,
       topic: words.arrived,
-      heading: driftTitle(drift, language).replace(/ h$/, '\u00a0h'),
+      heading: driftHeading(drift, language),
       blocks: [
         drift.demo && warning(`${DEMO_MARK}. ${words.demoWarning}`),
         share.message && quotation(words.message, share.message),

@@ -49,7 +49,7 @@ end $$;
 create function public.watch_trip(trip_id uuid, after bigint default 0) returns jsonb
 language plpgsql stable security definer set search_path = '' as $$
 declare
-  page_size constant integer := 5000;
+  page_size constant integer := 2000;
   me public.profiles := private.caller();
   watched jsonb;
 begin

@@ -35,6 +35,7 @@ export function TrackChart({ points, end, frameKey = '', style }: Props): ReactE
           { id: 'start', kind: 'time', position: whole[0] },
           { id: 'end', ...end },
         ]}
+        inset={{ top: space.xxl }}
         fit={{ key: frameKey, points: whole }}
       />
       <View style={styles.buttons}>
@@ -56,5 +57,5 @@ export function TrackChart({ points, end, frameKey = '', style }: Props): ReactE
 }
 
 const styles = StyleSheet.create({
-  buttons: { position: 'absolute', top: space.sm, right: space.sm, gap: space.sm },
+  buttons: { position: 'absolute', top: space.sm, right: space.sm, flexDirection: 'row', gap: space.sm },
 });

@@ -33,6 +33,7 @@ export function TrackViewer({ track: { mariner, trip, points, more }, poll }: Pr
   const sos = useSosOf()(mariner);
   useOpenTripNotices(trip.id);
   const { fix } = trip;
+  const urgent = Boolean(sos) || isWorrying(trip);
   const live = !trip.ended_at && !trip.silent && !poll.error;
   return (
     <>
@@ -64,8 +65,9 @@ export function TrackViewer({ track: { mariner, trip, points, more }, poll }: Pr
             message={`${t(trip.silent ? 'family.why.silent' : 'family.why.overdue')} ${t('family.advice')}`}
           />
         )}
-        <WhomToCall mariner={mariner} trip={trip} />
+        {urgent && <WhomToCall urgent mariner={mariner} trip={trip} />}
         <TripFacts mariner={mariner} trip={trip} />
+        {!urgent && <WhomToCall mariner={mariner} trip={trip} />}
       </ScrollView>
     </>
   );

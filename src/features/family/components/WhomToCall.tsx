@@ -1,5 +1,5 @@
 import { formatPhone } from '@domain/call-advice';
-import { isWorrying, type Voyage } from '@domain/watch';
+import type { Voyage } from '@domain/watch';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +9,12 @@ import { useWhomToCall } from '@/features/inbox';
 import { Button } from '@/shared/components/Button';
 import { dial } from '@/shared/device/dialer';
 
-/** The mariner first. The rescue centre is always at hand, and gets the big button once there is cause to worry. */
-export function WhomToCall({ mariner: { name, phone }, trip }: Voyage): ReactElement {
+interface Props extends Voyage {
+  /** Adds the big emergency button. */
+  urgent?: boolean;
+}
+
+export function WhomToCall({ mariner: { name, phone }, trip, urgent }: Props): ReactElement {
   const { t } = useTranslation();
   const advice = useWhomToCall(trip.fix);
   return (
@@ -24,7 +28,7 @@ export function WhomToCall({ mariner: { name, phone }, trip }: Voyage): ReactEle
           onPress={() => void dial(phone)}
         />
       ) : null}
-      {isWorrying(trip) && <CallButton advice={advice} />}
+      {urgent && <CallButton advice={advice} />}
       <CentreCard advice={advice} />
     </>
   );

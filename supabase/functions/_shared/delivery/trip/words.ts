@@ -5,7 +5,8 @@ const en = {
   silent: (since: string): string =>
     `No position has arrived since ${since}. Lost coverage or a flat battery can cause this.`,
   recovered: 'Positions are arriving again.',
-  overdue: (due: string): string => `The trip has not been ended. The expected return was ${due}.`,
+  overdue: (due: string): string =>
+    `There is no word that the trip has ended. The expected return was ${due}.`,
   extended: (due: string): string => `The expected return is now ${due}.`,
   ended: (at: string): string => `The trip ended on ${at}.`,
   advice: 'Try to reach them. If you cannot and are worried, do not wait.',
@@ -21,7 +22,7 @@ export const TRIP_WORDS: Record<Language, typeof en> = {
     silent: (since) =>
       `No llega ninguna posición desde el ${since}. Puede deberse a falta de cobertura o de batería.`,
     recovered: 'Vuelven a llegar posiciones.',
-    overdue: (due) => `La travesía sigue abierta. El regreso estaba previsto para el ${due}.`,
+    overdue: (due) => `No consta que la travesía haya terminado. El regreso estaba previsto para el ${due}.`,
     extended: (due) => `Ahora el regreso está previsto para el ${due}.`,
     ended: (at) => `La travesía terminó el ${at}.`,
     advice: 'Intenta contactar. Si no lo consigues y te preocupa, no esperes.',
@@ -34,7 +35,7 @@ export const TRIP_WORDS: Record<Language, typeof en> = {
     silent: (since) =>
       `Não chega nenhuma posição desde ${since}. Pode dever-se a falta de cobertura ou de bateria.`,
     recovered: 'As posições voltaram a chegar.',
-    overdue: (due) => `A viagem não foi terminada. O regresso estava previsto para ${due}.`,
+    overdue: (due) => `Não há registo do fim da viagem. O regresso estava previsto para ${due}.`,
     extended: (due) => `O regresso está agora previsto para ${due}.`,
     ended: (at) => `A viagem terminou a ${at}.`,
     advice: 'Tente entrar em contacto. Se não conseguir e houver motivo de preocupação, não espere.',

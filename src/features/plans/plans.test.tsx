@@ -75,6 +75,7 @@ test('a slow purchase cannot be placed twice, and is not called active before th
 });
 
 test('a store that fails says so, and can be asked again for its prices and to restore', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
   const failingOnce = (answer) =>
     jest.fn().mockRejectedValueOnce(new Error('down')).mockResolvedValue(answer);
   await launchWithStore({

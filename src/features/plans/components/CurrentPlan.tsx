@@ -1,6 +1,7 @@
 import { isPaidUp, PRODUCTS, type Subscription } from '@domain/subscription';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/shared/components/Badge';
 import { Card } from '@/shared/components/Card';
@@ -10,6 +11,7 @@ import { Problem } from '@/shared/components/Problem';
 import { Text } from '@/shared/components/Text';
 import { useNow } from '@/shared/hooks/useNow';
 import { useFormat } from '@/shared/i18n/useFormat';
+import { space } from '@/shared/theme';
 
 import { useStanding } from '../hooks/useStanding';
 import { useSubscription } from '../hooks/useSubscription';
@@ -33,7 +35,7 @@ export function CurrentPlan(): ReactElement {
   if (!standing) return error ? <Problem error={error} onRetry={refetch} /> : <LoadingCards count={1} />;
   return (
     <>
-      <Card>
+      <Card style={styles.card}>
         <Text variant="caption">{t('plans.current')}</Text>
         <Text variant="title">{standing.name}</Text>
         {standing.trial && (
@@ -49,3 +51,5 @@ export function CurrentPlan(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: space.sm } });

@@ -1,13 +1,18 @@
 import type { ProductId } from '@domain/subscription';
 import {
+  type MutationState,
   useMutation,
   useMutationState,
   useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useState } from 'react';
 
+import { PROFILE_QUERY } from '@/features/account';
+import { useAccountId } from '@/shared/hooks/useAccountId';
 import { POLL_MS } from '@/shared/query';
+import { warn } from '@/shared/warn';
 
 import type { Billing, Product } from '../service/billing';
 import { SUBSCRIPTION_QUERY } from './useSubscription';
@@ -22,12 +27,28 @@ export interface Shop {
   owned: ProductId | null;
   place: (order: Order) => void;
   /** Also one that was placed before the screen was last left. */
-  underWay: { order: Order; since: number } | undefined;
+  underWay: { order?: Order; since: number } | undefined;
   outcome: Outcome | undefined;
 }
 
+interface Ending {
+  outcome: Outcome;
+  at: number;
+}
+
 const OWNED = ['billing', 'owned'];
-const ORDER = ['billing', 'order'];
+const CHANGED_BY_AN_ORDER = [OWNED, [SUBSCRIPTION_QUERY], [PROFILE_QUERY]];
+
+async function carryOut(billing: Billing, order: Order): Promise<Outcome> {
+  try {
+    if (order !== 'restore') return await billing.purchase(order);
+    await billing.restore();
+    return (await billing.currentEntitlement()) ? 'restored' : 'nothingToRestore';
+  } catch (cause) {
+    warn('The store failed')(cause);
+    return order === 'restore' ? 'restoreFailed' : 'failed';
+  }
+}
 
 export function useShop(billing: Billing): Shop {
   const client = useQueryClient();
@@ -35,20 +56,23 @@ export function useShop(billing: Billing): Shop {
   const owned =
     useQuery({ queryKey: OWNED, queryFn: () => billing.currentEntitlement(), refetchInterval: POLL_MS })
       .data ?? null;
-  const { mutate, data, isError, variables } = useMutation({
-    mutationKey: ORDER,
-    mutationFn: async (order: Order): Promise<Outcome> => {
-      if (order !== 'restore') return billing.purchase(order);
-      await billing.restore();
-      return (await billing.currentEntitlement()) ? 'restored' : 'nothingToRestore';
+  const mutationKey = ['billing', useAccountId()];
+  const { mutate } = useMutation({
+    mutationKey,
+    mutationFn: async (order: Order): Promise<Ending> => {
+      const outcome = await carryOut(billing, order);
+      await Promise.all(CHANGED_BY_AN_ORDER.map((queryKey) => client.refetchQueries({ queryKey })));
+      return { outcome, at: Date.now() };
     },
-    onSettled: () =>
-      Promise.all([OWNED, [SUBSCRIPTION_QUERY]].map((queryKey) => client.refetchQueries({ queryKey }))),
   });
-  const [underWay] = useMutationState({
-    filters: { mutationKey: ORDER, status: 'pending' },
-    select: ({ state }) => ({ order: state.variables as Order, since: state.submittedAt }),
-  });
-  const failure = variables === 'restore' ? 'restoreFailed' : 'failed';
-  return { products, owned, place: mutate, underWay, outcome: isError ? failure : data };
+  const latest = useMutationState<MutationState<Ending, Error, Order>>({ filters: { mutationKey } }).at(-1);
+  const [openedAt] = useState(Date.now);
+  return {
+    products,
+    owned,
+    place: mutate,
+    underWay:
+      latest?.status === 'pending' ? { order: latest.variables, since: latest.submittedAt } : undefined,
+    outcome: latest?.data && latest.data.at >= openedAt ? latest.data.outcome : undefined,
+  };
 }

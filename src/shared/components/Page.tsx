@@ -37,7 +37,7 @@ export function Page({ title, action, tab, fill, footer, children }: Props): Rea
         {fill ? (
           <View style={styles.grow}>{children}</View>
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
         )}

@@ -78,8 +78,9 @@ end $$;
 create trigger forget_person before delete on public.profiles
 for each row execute function private.forget_person();
 
+-- Years of fixes can take longer than the 8 s that Supabase allows a signed-in call.
 create function public.delete_account() returns jsonb
-language plpgsql security definer set search_path = '' as $$
+language plpgsql security definer set search_path = '' set statement_timeout = '60s' as $$
 declare
   me public.profiles := private.locked_caller();
 begin
@@ -94,6 +95,9 @@ begin
       and n.audience = 'contact' and private.delivery_json(n.id) ->> 'state' = 'queued'
   ) then
     perform private.refuse(409, 'sos_ending');
+  -- Another of the account's phones may be at sea. A trip gone silent, as on a lost phone, is no obstacle.
+  elsif exists (select from public.trips t where t.user_id = me.id and t.state = 'active') then
+    perform private.refuse(409, 'trip_open');
   end if;
 
   delete from auth.users u where u.id = me.id;

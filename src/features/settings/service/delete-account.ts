@@ -4,6 +4,7 @@ import { clearSavedSea } from '@/features/sea';
 import { database } from '@/shared/database';
 import { removeSharedFiles } from '@/shared/device/sharing';
 import { auth, server } from '@/shared/supabase/client';
+import { LONGEST_TIMEOUT_MS } from '@/shared/supabase/connection';
 import { isRefusal } from '@/shared/supabase/server-error';
 
 import { signOut } from './sign-out';
@@ -28,7 +29,10 @@ export async function deleteAccount(accountId: string): Promise<void> {
   // Only the phone knows of an SOS that is still in its queue.
   await auth.checkMayLeave();
   await server
-    .rpc('delete_account', {}, z.object({ deleted: z.literal(accountId) }), { accountId })
+    .rpc('delete_account', {}, z.object({ deleted: z.literal(accountId) }), {
+      accountId,
+      timeoutMs: LONGEST_TIMEOUT_MS,
+    })
     .catch((error: unknown) => {
       // An earlier try went through, and its reply was lost.
       if (!isAccountGone(error)) throw error;

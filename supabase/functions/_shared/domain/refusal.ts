@@ -10,6 +10,7 @@ export const REFUSAL_CODES = [
   'account_gone',
   'sos_open',
   'sos_ending',
+  'trip_open',
   'operators_only',
   'not_found',
   'invalid_request',

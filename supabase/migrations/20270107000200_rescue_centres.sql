@@ -24,6 +24,7 @@ grant select, insert, update, delete on public.rescue_centres to service_role;
 -- A phone that already has this version is spared the download.
 create function public.rescue_directory(known_version text default '') returns jsonb
 language sql stable security definer set search_path = '' as $$
+  select private.caller() where auth.uid() is not null;
   select jsonb_build_object('update', case when version is distinct from known_version then
     jsonb_build_object('version', version, 'centres', coalesce(centres, '[]'))
   end)

@@ -5,6 +5,7 @@ import { GifReader } from 'omggif';
 
 import { publishDemoSea } from '../dev/sea/demo';
 import { readKmz } from '../test/support/kmz';
+import { SAMPLE_START_AT } from '../test/support/sample-drift';
 import { shareDrift, storeDrift } from '../test/support/shares';
 import {
   button,
@@ -72,7 +73,7 @@ test('a drift that was received opens with no signal, plays, and is shared as PN
   openApp,
 }) => {
   const operator = await createOperator();
-  const drift = await storeDrift(operator);
+  const drift = await storeDrift(operator, { start_at: SAMPLE_START_AT });
   const { page, account } = await openApp();
   await expect(page.getByRole('tab', { name: 'Drift' })).toBeVisible();
   const fetched = page.waitForResponse('**/load_drift');

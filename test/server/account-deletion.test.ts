@@ -30,7 +30,7 @@ import {
   refusalOf,
   sweepAfter,
 } from '../support/alerts';
-import { billingEvent, inDays } from '../support/billing';
+import { billingEvent } from '../support/billing';
 import { shareDrift, storeDrift } from '../support/shares';
 
 const deleteAccount = (account) => rpc(account, 'delete_account');
@@ -85,7 +85,7 @@ async function wellKnownMariner() {
   await linkContact(relative, mariner);
   await rpc(mariner, 'invite_contact', { email: uniqueEmail('pending') });
   await buyPlan(mariner, 'pro_m');
-  await storeDrift(mariner, { start_at: inDays(0) });
+  await storeDrift(mariner);
   await addWaypoints(mariner, 2);
   await addTrack(await sailedAnHourAgo(mariner), 3);
 

@@ -73,7 +73,7 @@ test('a failed payment during the trial leaves the rest of the trial', async () 
 test('a downgrade hides data, and an upgrade shows it again', async () => {
   const buyer = await createPersonOn('free');
   await buyPlan(buyer, 'pro_m');
-  const { id } = await storeDrift(buyer, { start_at: inDays(0) });
+  const { id } = await storeDrift(buyer);
 
   await changeSubscription(buyer, 'expire');
   expect(await rpc(buyer, 'list_drifts')).toEqual([]);

@@ -8,7 +8,7 @@ import { formatPosition } from '@domain/notation';
 import { createOperator, mailTo, pushesTo } from '../../dev/stack';
 import { personWithPhone } from '../support/alerts';
 import { readKmz } from '../support/kmz';
-import { sampleDrift, strandedDrift } from '../support/sample-drift';
+import { SAMPLE_START_AT, sampleDrift, strandedDrift } from '../support/sample-drift';
 import { shareDrift, storeDrift } from '../support/shares';
 
 const MARKUP = '<img src=x onerror="alert(1)"> ]]></description> & \'quoted\'';
@@ -29,6 +29,7 @@ async function received(drift, message, profile) {
 test('the mail is enough to start searching from, in text and in HTML', async () => {
   const imported_at = new Date(Date.now() - 5 * 3_600_000).toISOString();
   const drift = await storeDrift(operator, {
+    start_at: SAMPLE_START_AT,
     data: [{ field: 'wind', name: 'Agency wind', imported_at, demo: false }],
   });
   const { mail, picture, kmz } = await received(drift, 'Orange jacket');
@@ -62,7 +63,7 @@ test('the mail is enough to start searching from, in text and in HTML', async ()
 });
 
 test('each reader of one drift gets their own language and clock', async () => {
-  const drift = await storeDrift(operator, {}, strandedDrift);
+  const drift = await storeDrift(operator, { start_at: SAMPLE_START_AT }, strandedDrift);
   const caracas = await received(drift, '', { language: 'es', time_zone: 'America/Caracas' });
   const madrid = await received(drift, '', { language: 'es' });
 
@@ -75,7 +76,7 @@ test('each reader of one drift gets their own language and clock', async () => {
 });
 
 test('past a landfall, and across 180°, the text alone still says where to search', async () => {
-  const start = { start_lat: -17, start_lon: -179.93 };
+  const start = { start_lat: -17, start_lon: -179.93, start_at: SAMPLE_START_AT };
   const { mail } = await received(await storeDrift(operator, start, strandedDrift));
   const [, afloat] = mail.text.split('If it misses the coast');
 

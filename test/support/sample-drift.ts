@@ -3,9 +3,11 @@ import { wrapLongitude } from '@domain/geo';
 
 const HOUR_MS = 3_600_000;
 
+export const SAMPLE_START_AT = '2027-01-07T04:42:00.000Z';
+
 /** A drift towards the south-west, in a search area that widens by the hour. */
 export function sampleDrift(changes: Partial<DriftDetail> = {}): DriftDetail {
-  const { start_lat = 42.18, start_lon = -8.98, start_at = '2027-01-07T04:42:00.000Z', hours = 24 } = changes;
+  const { start_lat = 42.18, start_lon = -8.98, start_at = SAMPLE_START_AT, hours = 24 } = changes;
   const at = (hour: number, north = 0, east = 0) => ({
     lat: start_lat - 0.007 * hour + north,
     lon: wrapLongitude(start_lon - 0.005 * hour + 0.004 * Math.sin(hour / 2) + east),

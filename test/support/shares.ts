@@ -5,9 +5,9 @@ import { driftSharesSchema } from '@domain/drift-share';
 import { callFunction, serviceClient, sql, until } from '../../dev/stack';
 import { sampleDrift } from './sample-drift';
 
-/** Stores a run as the drift function would, with no need of sea data. */
+/** Stores a run without sea data. `start_at` defaults to now, since `store_drift` checks the plan's window. */
 export async function storeDrift(owner, changes = {}, make = sampleDrift) {
-  const run = make({ id: randomUUID(), owner_id: owner.id, ...changes });
+  const run = make({ id: randomUUID(), owner_id: owner.id, start_at: new Date().toISOString(), ...changes });
   return (await serviceClient().rpc('store_drift', { run }).throwOnError()).data;
 }
 

@@ -17,9 +17,27 @@ const HOST_RULES = [
   `EXCLUDE ${LOOPBACK}`,
 ];
 
+const DISABLED_FEATURES = [
+  // Even headless, Chromium renders the address bar's popups in each context, at about 1 s of CPU a context.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // Chromium reads only the last --disable-features, so these repeat the defaults that Playwright relies on.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'PaintHolding',
+];
+
 export const launchOptions = {
   executablePath: (process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : onPath).find(existsSync),
-  args: ['--disable-gpu', '--disable-quic', `--host-resolver-rules=${HOST_RULES.join(', ')}`],
+  args: [
+    '--disable-gpu',
+    '--disable-quic',
+    `--disable-features=${DISABLED_FEATURES.join(',')}`,
+    `--host-resolver-rules=${HOST_RULES.join(', ')}`,
+  ],
 };
 
 export function requireChromium(): void {

@@ -15,11 +15,17 @@ export async function pollNow(page: Page) {
 export function withSpeaker(page: Page) {
   return page.addInitScript(`
     let clicked = false;
+    window.playbackCount = 0;
     addEventListener('pointerdown', () => (clicked = true), true);
     const { play } = HTMLMediaElement.prototype;
     HTMLMediaElement.prototype.play = function () {
       window.speaker = this;
-      return clicked ? play.call(this) : Promise.reject(new DOMException('', 'NotAllowedError'));
+      if (!clicked) return Promise.reject(new DOMException('', 'NotAllowedError'));
+      // A play() that is paused in the same task is a permission probe, and is inaudible.
+      queueMicrotask(() => {
+        if (!this.paused) window.playbackCount += 1;
+      });
+      return play.call(this);
     };`);
 }
 
@@ -27,6 +33,15 @@ export function expectSiren(page: Page, sounding: boolean) {
   return expect
     .poll(() => page.evaluate('window.speaker?.paused === false'), { intervals: [50] })
     .toBe(sounding);
+}
+
+/** Asserts that `action` starts the siren. It counts playbacks, because a short one can end between two polls. */
+export async function expectSirenStart(page: Page, action: () => Promise<unknown>) {
+  const getPlaybackCount = () => page.evaluate<number>('window.playbackCount');
+  await expectSiren(page, false);
+  const initialCount = await getPlaybackCount();
+  await action();
+  await expect.poll(getPlaybackCount).toBeGreaterThan(initialCount);
 }
 
 /** For `prepare`: a tab that has been hidden for minutes, whose repeating timers Chrome runs once a minute. */

@@ -15,7 +15,14 @@ const SERVER = [
 const BROWSER = [
   // These mostly wait on countdowns and polls, so there can be more of them than cores.
   script('Chromium', 'test:e2e', '--grep-invert', '@alone', '--workers', '3'),
-  script('Chromium, one test at a time', 'test:e2e', '--grep', '@alone'),
+  script(
+    'Chromium, one test at a time',
+    'test:e2e',
+    '--grep',
+    '@alone',
+    '--output',
+    '.cache/playwright-serial',
+  ),
 ];
 const WITHOUT_SERVER = [
   script('Lint', 'lint'),

@@ -9,6 +9,7 @@ import { requireChromium } from '../../dev/checks/chromium';
 import { testBuild } from '../../dev/checks/test-build';
 import { startStack } from '../../dev/stack/lifecycle';
 import { listen } from '../../dev/stack/listen';
+import { clearTheSea } from '../../dev/stack/people';
 import { ports } from '../../dev/stack/ports';
 
 /** Serves an export as an operator would: plain files, copied out of the checkout. */
@@ -23,6 +24,8 @@ export async function serveExport(build = testBuild) {
 export async function serveWithStack(build: () => Promise<string>) {
   requireChromium();
   const stack = await startStack({ wipe: 'if-stopped' });
+  // The server tests leave hundreds of open alerts, which would slow every sweep and console poll.
+  await clearTheSea();
   const stopServing = await serveExport(build).catch(async (error) => {
     await stack.stop();
     throw error;

@@ -3,7 +3,7 @@
   <p style="margin: 0; padding: 16px 20px; border-radius: 16px; background: #16263f; color: #ffffff; font-size: 18px; font-weight: 800">Vigiamar</p>
   <p style="margin: 24px 0 16px; font-size: 17px; line-height: 1.5">
     {{ if eq $language "en" }}Enter this code in the app to sign in.
-    {{ else if eq $language "pt" }}Introduza este código na aplicação para iniciar sessão.
+    {{ else if eq $language "pt" }}Introduza este código na app para iniciar sessão.
     {{ else }}Escribe este código en la app para iniciar sesión.{{ end }}
   </p>
   <p style="margin: 0; padding: 20px; border-radius: 16px; background: #f3f5f8; font-size: 34px; font-weight: 800; letter-spacing: 6px; text-align: center">{{ .Token }}</p>

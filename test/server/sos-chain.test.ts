@@ -265,7 +265,7 @@ describe('a test', () => {
       { title: 'TEST · Test mariner is testing their SOS' },
     ]);
     expect(await pushesTo(mariner.phone)).toMatchObject([
-      { title: 'TEST · Tu prueba ha llegado a este móvil' },
+      { title: 'TEST · Tu prueba ha llegado a este teléfono' },
     ]);
     expect([toContact.subject, toPending.subject]).toEqual([
       'TEST · Test mariner is testing their SOS',

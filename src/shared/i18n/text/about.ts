@@ -29,7 +29,7 @@ export const about = defineText({
   },
   es: {
     title: 'Acerca de',
-    summary: 'Aviso, fuentes de datos y versión',
+    summary: 'Advertencia, fuentes de datos y versión',
     version: 'Versión {{version}}',
     credits: 'Otros datos',
     sea: {
@@ -55,8 +55,8 @@ export const about = defineText({
     },
   },
   pt: {
-    title: 'Acerca',
-    summary: 'Aviso, fontes de dados e versão',
+    title: 'Sobre a app',
+    summary: 'Advertência, fontes de dados e versão',
     version: 'Versão {{version}}',
     credits: 'Outros dados',
     sea: {

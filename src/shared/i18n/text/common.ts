@@ -49,7 +49,7 @@ export const common = defineText({
     language: 'Idioma',
     email: 'Correo',
     otherTab: {
-      title: 'Vigiamar está abierto en otra pestaña',
+      title: 'Vigiamar está abierta en otra pestaña',
       message: 'Usa esa pestaña para un SOS, o ciérrala y recarga esta.',
     },
     openPhoneSettings: 'Abrir ajustes del teléfono',
@@ -83,10 +83,10 @@ export const common = defineText({
     language: 'Idioma',
     email: 'Email',
     otherTab: {
-      title: 'O Vigiamar está aberto noutro separador',
+      title: 'A Vigiamar está aberta noutro separador',
       message: 'Use esse separador para um SOS, ou feche-o e recarregue este.',
     },
-    openPhoneSettings: 'Abrir definições do telefone',
+    openPhoneSettings: 'Abrir definições do telemóvel',
     browserSettings: 'Permita nas definições deste site, junto à barra de endereço, e recarregue a página.',
     ago: 'há {{duration}}',
     decimalMark: ',',

@@ -203,7 +203,7 @@ export const desk = defineText({
       notUpdating: 'SEM ATUALIZAR',
       noSound: 'SEM SOM',
       fault: 'AVARIA',
-      offWatch: 'SEM VIGILÂNCIA',
+      offWatch: 'SEM VIGIA',
     },
     goToWaiting: 'Em espera: {{name}}',
     moreWaiting: 'e mais {{more}}',

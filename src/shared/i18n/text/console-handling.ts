@@ -83,7 +83,7 @@ export const handling = defineText({
       false_alarm: 'Falsa alarma',
       handed_over: 'Transferido a un centro de salvamento',
       duplicate: 'Duplicado',
-      search_ended: 'Búsqueda finalizada',
+      search_ended: 'Búsqueda terminada',
       other: 'Otro',
     },
   },

@@ -63,7 +63,7 @@ export const incident = defineText({
   es: {
     untitled: 'Incidente',
     kind: { sos: 'SOS', report: 'Aviso' },
-    state: { sent: 'en espera {{time}}', acknowledged: 'atendido', closed: 'cerrado' },
+    state: { sent: 'en espera {{time}}', acknowledged: 'con acuse', closed: 'cerrado' },
     target: { person: 'Persona en el agua', vessel: 'Embarcación en peligro' },
     deletedAccount: 'Cuenta eliminada',
     formerOperator: 'un antiguo operador',
@@ -122,7 +122,7 @@ export const incident = defineText({
   pt: {
     untitled: 'Ocorrência',
     kind: { sos: 'SOS', report: 'Aviso' },
-    state: { sent: 'em espera {{time}}', acknowledged: 'assumido', closed: 'encerrado' },
+    state: { sent: 'em espera {{time}}', acknowledged: 'receção acusada', closed: 'encerrado' },
     target: { person: 'Pessoa na água', vessel: 'Embarcação em perigo' },
     deletedAccount: 'Conta eliminada',
     formerOperator: 'um antigo operador',
@@ -170,7 +170,7 @@ export const incident = defineText({
     problems: {
       push: {
         unreachable: 'O serviço de notificações não respondeu.',
-        rejected: 'O serviço de notificações recusou este telefone.',
+        rejected: 'O serviço de notificações recusou este telemóvel.',
       },
       mail: {
         unreachable: 'O servidor de email não respondeu.',

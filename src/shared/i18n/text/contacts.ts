@@ -77,7 +77,7 @@ export const contacts = defineText({
     pendingNote:
       'Um contacto pendente só recebe alertas por email até iniciar sessão com esse endereço. Só um SOS real lhe indica a sua posição.',
     invitation: {
-      queued: 'convite em espera',
+      queued: 'convite em fila',
       sent: 'convite enviado',
       failed: 'o convite falhou: verifique o endereço',
       not_configured: 'este servidor não consegue enviar email',

@@ -48,7 +48,7 @@ export const delivery = defineText({
       sent: 'Notificação enviada',
       failed: 'A notificação falhou',
       not_configured: 'Notificações não configuradas',
-      no_device: 'Sem telefone para notificações',
+      no_device: 'Sem telemóvel para notificações',
     },
     mail: {
       queued: 'Email em fila',

@@ -97,7 +97,7 @@ export const drift = defineText({
       now: 'Ahora',
       whole: 'Toda la deriva',
       fromYou: 'A {{distance}} de tu posición ({{age}}), demora {{bearing}}',
-      notHere: 'Esta deriva aún no está en el móvil',
+      notHere: 'Esta deriva aún no está en el teléfono',
       goneTitle: 'Esta deriva no está en tu cuenta',
       gone: 'Si te llegó por correo, inicia sesión con la dirección que la recibió.',
     },

@@ -142,8 +142,8 @@ export const errors = defineText({
     own_email: 'Esse é o seu próprio email. Convide alguém em terra.',
     too_many_contacts: 'Pode ter {{limit}} contactos. Remova um primeiro.',
     too_many_invitations: 'Pode enviar {{limit}} convites por dia. Tente amanhã.',
-    alert_ended: 'Este incidente já terminou.',
-    alert_open: 'Este incidente continua aberto.',
+    alert_ended: 'Esta ocorrência já terminou.',
+    alert_open: 'Esta ocorrência continua aberta.',
     sea_time_not_in_plan:
       'Essa hora fica fora dos dias que o seu plano cobre. Verifique a data do telemóvel.',
     waypoints_not_in_plan: 'Os waypoints vêm com o Pro e o Pro+.',

@@ -91,7 +91,7 @@ export const family = defineText({
     updating: 'A procurar novidades. Última notícia: {{time}}.',
     openSos: 'Abrir o SOS',
     why: {
-      silent: 'Pode dever-se a falta de cobertura ou de bateria.',
+      silent: 'Pode dever-se a falta de rede ou de bateria.',
       overdue: 'Pode ser um atraso, ou ter-se esquecido de terminar a viagem.',
     },
     advice: 'Se não conseguir contactar e houver motivo de preocupação, peça ajuda.',

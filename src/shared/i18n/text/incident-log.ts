@@ -55,7 +55,7 @@ export const incidentLog = defineText({
   },
   pt: {
     title: 'Cronologia',
-    raised: 'Emitido no telefone',
+    raised: 'Emitido no telemóvel',
     received: 'Recebido',
     told: 'Em fila para {{people, list}}',
     toldNobody: 'Nenhum contacto ou embarcação foi avisado',
@@ -71,7 +71,7 @@ export const incidentLog = defineText({
     },
     unanswered: 'Ainda ninguém acusou a receção',
     acknowledged: 'Receção acusada por {{name}}',
-    cancelled: 'Cancelado no telefone',
+    cancelled: 'Cancelado no telemóvel',
     closed: 'Encerrado por {{name}}',
     reopened: 'Reaberto por {{name}}',
     dismissed: 'Confirmado e encerrado por {{name}}',

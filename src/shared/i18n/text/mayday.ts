@@ -58,7 +58,7 @@ export const mayday = defineText({
     },
     text: {
       button: 'Enviar SMS',
-      body: 'SOS. {{who}} necesita ayuda en el mar. {{position}} Llama a emergencias: {{number}}.',
+      body: 'SOS. {{who}} necesita ayuda en la mar. {{position}} Llama a emergencias: {{number}}.',
       position: 'Coordenadas {{position}} ({{time}}).',
       noPosition: 'Sin coordenadas.',
       cannot: 'Este dispositivo no envía SMS. Envía este texto desde otro:',
@@ -85,7 +85,7 @@ export const mayday = defineText({
       over: 'ESCUTO',
       noVessel: '[nome do barco]',
       noAboard: '[quantas]',
-      sides: { N: 'Norte', S: 'Sul', E: 'Este', W: 'Oeste' },
+      sides: { N: 'Norte', S: 'Sul', E: 'Leste', W: 'Oeste' },
     },
     text: {
       button: 'Enviar SMS',

@@ -54,7 +54,7 @@ export const onboarding = defineText({
       title_zero: 'Tienes el plan Gratis',
       title_one: 'Tienes {{count}} día de Pro',
       title_other: 'Tienes {{count}} días de Pro',
-      body: 'Pro incluye previsión a 3 días, profundidad, waypoints y deriva. No se cobra nada al acabar la prueba.',
+      body: 'Pro incluye previsión a 3 días, profundidad, waypoints y deriva. No se cobra nada al acabar el periodo de prueba.',
       more: 'El SOS y el seguimiento son siempre gratis. Antes de zarpar, añade un contacto y haz un SOS de prueba.',
       start: 'Empezar',
     },
@@ -63,7 +63,7 @@ export const onboarding = defineText({
     later: 'Agora não',
     disclaimer: {
       title: 'Um apoio, não um salva-vidas',
-      body: 'O Vigiamar não substitui as comunicações oficiais de socorro nem o equipamento obrigatório. Em perigo, chame primeiro no canal 16 de VHF.',
+      body: 'A Vigiamar não substitui as comunicações oficiais de socorro nem o equipamento obrigatório. Em perigo, chame primeiro no canal 16 de VHF.',
       coverage: 'Precisa de dados móveis. Sem rede, o seu SOS fica guardado e segue quando o sinal voltar.',
       accept: 'Compreendo e aceito',
     },

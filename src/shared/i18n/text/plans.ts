@@ -56,7 +56,7 @@ export const plans = defineText({
     daysLeft_one: 'Queda {{count}} día',
     daysLeft_other: 'Quedan {{count}} días',
     trialEnds: 'El {{date}} pasas al plan Gratis y no se cobra nada.',
-    alwaysFree: 'El SOS, el seguimiento en vivo y las capas del mar de hoy son siempre gratis.',
+    alwaysFree: 'El SOS, el seguimiento en directo y las capas del mar de hoy son siempre gratis.',
     stale: 'El servidor no responde. Este es tu último plan conocido.',
     status: {
       active: 'Se renueva el {{date}}',
@@ -100,7 +100,7 @@ export const plans = defineText({
     see: 'Ver planos',
     current: 'O seu plano',
     names: { free: 'Grátis', pro: 'Pro', pro_plus: 'Pro+' },
-    trial: 'Pro experimental',
+    trial: 'Período experimental Pro',
     daysLeft_one: 'Falta {{count}} dia',
     daysLeft_other: 'Faltam {{count}} dias',
     trialEnds: 'A {{date}} passa ao plano Grátis e nada é cobrado.',

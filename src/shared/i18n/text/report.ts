@@ -68,7 +68,7 @@ export const report = defineText({
       failed: 'Aviso recusado',
       sent: 'Aviso enviado',
       acknowledged: 'A equipa de salvamento tem o seu aviso',
-      closed: 'Aviso fechado',
+      closed: 'Aviso encerrado',
     },
     putAway: 'Deixar de seguir este aviso',
     discard: 'Descartar aviso',

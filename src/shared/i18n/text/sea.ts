@@ -120,7 +120,7 @@ export const sea = defineText({
       oxygen: 'Oxígeno',
       chlorophyll: 'Clorofila',
     },
-    units: UNITS,
+    units: { ...UNITS, wind: 'nudos', current: 'nudos' },
     from: 'del',
     to: 'hacia',
     localTime: 'local',
@@ -131,7 +131,7 @@ export const sea = defineText({
     pause: 'Pausar',
     moreDays: 'Más días',
     upgrade: {
-      free: 'El plan gratuito muestra el día de hoy. Pro tiene 3 días y la profundidad; Pro+, 5 días y los 7 anteriores.',
+      free: 'El plan Gratis muestra el día de hoy. Pro tiene 3 días y la profundidad; Pro+, 5 días y los 7 anteriores.',
       pro: 'Pro muestra 3 días. Pro+ tiene 5 días y los 7 anteriores.',
     },
     depthToggle: 'Profundidad y veriles',
@@ -206,7 +206,7 @@ export const sea = defineText({
     pause: 'Pausar',
     moreDays: 'Mais dias',
     upgrade: {
-      free: 'O plano gratuito mostra o dia de hoje. O Pro tem 3 dias e a profundidade; o Pro+, 5 dias e os 7 anteriores.',
+      free: 'O plano Grátis mostra o dia de hoje. O Pro tem 3 dias e a profundidade; o Pro+, 5 dias e os 7 anteriores.',
       pro: 'O Pro mostra 3 dias. O Pro+ tem 5 dias e os 7 anteriores.',
     },
     depthToggle: 'Profundidade e batimétricas',

@@ -35,13 +35,13 @@ export const settings = defineText({
       phone: 'Teléfono (opcional)',
       phoneHint: 'Con el prefijo del país, para que el equipo de rescate pueda llamarte.',
       vessel: 'Nombre de la embarcación (opcional)',
-      vesselHint: 'Aparece en tu guion de Mayday y lo ven las embarcaciones cercanas en un SOS.',
+      vesselHint: 'Aparece en tu guion Mayday y lo ven las embarcaciones cercanas en un SOS.',
     },
     signOut: {
       action: 'Cerrar sesión',
       title: '¿Cerrar sesión en este teléfono?',
       message:
-        'No podrá enviar un SOS ni recibir alertas hasta que vuelvas a entrar. Tus otros dispositivos mantienen la sesión.',
+        'Este teléfono no podrá enviar un SOS ni recibir alertas hasta que vuelvas a iniciar sesión. Tus otros dispositivos mantienen la sesión.',
       confirm: 'Sí, cerrar sesión',
     },
   },
@@ -57,13 +57,13 @@ export const settings = defineText({
       phone: 'Telefone (opcional)',
       phoneHint: 'Com o indicativo do país, para a equipa de salvamento lhe poder ligar.',
       vessel: 'Nome da embarcação (opcional)',
-      vesselHint: 'Aparece no seu guião de Mayday e às embarcações próximas num SOS.',
+      vesselHint: 'Aparece no seu guião Mayday e é visto pelas embarcações próximas num SOS.',
     },
     signOut: {
       action: 'Terminar sessão',
-      title: 'Terminar sessão neste telefone?',
+      title: 'Terminar sessão neste telemóvel?',
       message:
-        'Não poderá enviar um SOS nem receber alertas até voltar a entrar. Os seus outros dispositivos mantêm a sessão.',
+        'Este telemóvel não poderá enviar um SOS nem receber alertas até voltar a iniciar sessão. Os seus outros dispositivos mantêm a sessão.',
       confirm: 'Sim, terminar sessão',
     },
   },

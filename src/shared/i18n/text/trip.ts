@@ -92,7 +92,7 @@ export const trip = defineText({
     start: 'Iniciar travesía',
     contacts: 'Quién sigue esta travesía',
     chooseContact: 'Elige o añade al menos un contacto.',
-    firstContact: 'Añade a alguien en tierra. Verá tu derrota y recibirá un aviso si se interrumpe.',
+    firstContact: 'Añade a alguien en tierra. Verá tu recorrido y recibirá un aviso si se interrumpe.',
     addContact: 'Añadir un contacto',
     pendingContact: 'Aún sin cuenta: se le avisa por correo, sin tu posición',
     interval: 'Registrar mi posición cada',
@@ -106,14 +106,14 @@ export const trip = defineText({
     aboardInvalid: 'Escribe un número entero de 1 a {{limit}}, contándote a ti.',
     blocked: {
       title: 'Una travesía necesita tu ubicación',
-      phone: 'Pon la ubicación en «Siempre». Si no, tu derrota se corta al apagar la pantalla.',
+      phone: 'Pon la ubicación en «Siempre». Si no, tu recorrido se corta al apagar la pantalla.',
       browser: 'Permite que esta página lea tu posición. Si no, tus contactos no ven nada.',
       allow: 'Permitir ubicación',
     },
     browser: {
       title: 'Solo con la página abierta',
       message:
-        'El navegador deja de seguirte si cierras u ocultas la página. En el mar, usa la app del móvil.',
+        'El navegador deja de seguirte si cierras u ocultas la página. En la mar, usa la app del teléfono.',
     },
     tracking: 'En ruta · {{duration}}',
     details: 'Muestra los detalles de la travesía',
@@ -148,11 +148,11 @@ export const trip = defineText({
     worries: {
       disk: {
         title: 'No se guardan posiciones',
-        message: 'No se está registrando ni enviando nada. Libera espacio en el móvil.',
+        message: 'No se está registrando ni enviando nada. Libera espacio en el teléfono.',
       },
       location: {
         title: 'Ubicación restringida',
-        message: 'Tu derrota puede cortarse. Permite la ubicación en todo momento.',
+        message: 'Tu recorrido puede cortarse. Permite la ubicación en todo momento.',
       },
       due: {
         title: 'Hora de volver: amplía o para',
@@ -160,7 +160,7 @@ export const trip = defineText({
       },
       noFix: {
         title: 'Sin posición GPS',
-        message: 'Comprueba que la ubicación está activada y deja el móvil a cielo abierto.',
+        message: 'Comprueba que la ubicación está activada y deja el teléfono a cielo abierto.',
       },
       unwatched: {
         title: 'Nadie sigue esta travesía',
@@ -182,7 +182,7 @@ export const trip = defineText({
   },
   pt: {
     start: 'Iniciar viagem',
-    contacts: 'Quem acompanha esta viagem',
+    contacts: 'Quem segue esta viagem',
     chooseContact: 'Escolha ou adicione pelo menos um contacto.',
     firstContact: 'Adicione alguém em terra. Verá o seu percurso e será avisado se este parar.',
     addContact: 'Adicionar um contacto',

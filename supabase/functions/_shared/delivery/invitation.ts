@@ -24,7 +24,7 @@ const WORDS: Record<Language, typeof en> = {
     meaning: (who) =>
       `${who} usa Vigiamar en la mar. Te avisaremos si envía un SOS, o si una travesía que comparte contigo deja de dar señal.`,
     signUp:
-      'Mientras no tengas cuenta, los avisos solo llegan por correo. Crea una con esta dirección para recibir una alarma en el móvil y ver su posición.',
+      'Mientras no tengas cuenta, las alertas solo llegan por correo. Crea una con esta dirección para recibir una alarma en el teléfono y ver su posición.',
     leave:
       'Si no conoces a esta persona, o no quieres ser su contacto, puedes dejar de serlo en los Ajustes de la app.',
     create: 'Crear una cuenta',
@@ -33,11 +33,11 @@ const WORDS: Record<Language, typeof en> = {
   pt: {
     subject: (name) => `Passou a ser contacto de emergência de ${name}`,
     meaning: (who) =>
-      `${who} usa a Vigiamar no mar. Receberá um aviso se enviar um SOS, ou se uma viagem partilhada consigo deixar de dar sinal.`,
+      `${who} usa a Vigiamar no mar. Vamos avisar se essa pessoa enviar um SOS, ou se uma viagem partilhada consigo deixar de dar sinal.`,
     signUp:
-      'Enquanto não tiver conta, os avisos só chegam por email. Crie uma com este endereço para receber um alarme no telemóvel e ver a posição.',
+      'Enquanto não tiver conta, os alertas só chegam por email. Crie uma com este endereço para receber um alarme no telemóvel e ver a posição.',
     leave:
-      'Se não conhece esta pessoa, ou não quer ser seu contacto, pode deixar de o ser nas Definições da aplicação.',
+      'Se não conhece esta pessoa, ou não quer ser seu contacto, pode deixar de o ser nas Definições da app.',
     create: 'Criar uma conta',
     open: 'Abrir a Vigiamar',
   },

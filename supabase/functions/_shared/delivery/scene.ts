@@ -16,7 +16,7 @@ const WORDS: Record<Language, typeof en> = {
   es: {
     locale: 'es-ES',
     position: 'Última posición',
-    noPosition: 'El móvil no ha dado ninguna posición.',
+    noPosition: 'El teléfono no ha dado ninguna posición.',
     battery: 'Batería',
     unknown: 'desconocida',
   },

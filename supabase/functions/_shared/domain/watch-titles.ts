@@ -14,14 +14,14 @@ export const TRIP_TITLES: Record<Language, Record<TripNoticeKind, (name: string)
     trip_silent: (name) => `Sin señal de ${name}`,
     trip_recovered: (name) => `${name} vuelve a tener señal`,
     trip_overdue: (name) => `${name} se retrasa`,
-    trip_extended: (name) => `${name} ha alargado la travesía`,
+    trip_extended: (name) => `${name} ha ampliado la travesía`,
     trip_ended: (name) => `${name} ha terminado la travesía`,
   },
   pt: {
     trip_silent: (name) => `Sem sinal de ${name}`,
     trip_recovered: (name) => `${name} voltou a ter sinal`,
     trip_overdue: (name) => `O regresso de ${name} está atrasado`,
-    trip_extended: (name) => `${name} prolongou a viagem`,
+    trip_extended: (name) => `${name} adiou o regresso`,
     trip_ended: (name) => `${name} terminou a viagem`,
   },
 };

@@ -7,22 +7,22 @@ export const pt: AlertWords = {
   yourReport: 'O seu aviso',
   danger: { person: 'Aviso de pessoa em perigo', vessel: 'Aviso de embarcação em perigo' },
   nearYou: 'perto de si',
-  someone: 'um navegador',
+  someone: 'um navegante',
   team: 'A equipa de salvamento',
   reasons: {
     rescued: 'salvamento concluído',
     false_alarm: 'falso alarme',
     handed_over: 'entregue ao centro oficial de salvamento',
     duplicate: 'duplicado de outro alerta',
-    search_ended: 'buscas terminadas',
+    search_ended: 'busca terminada',
     other: 'outro motivo',
   },
 
   titles: {
     received: 'recebido no servidor',
     located: 'posição recebida',
-    unanswered: 'ainda ninguém confirmou',
-    acknowledged: 'a equipa de salvamento já o viu',
+    unanswered: 'ainda ninguém acusou a receção',
+    acknowledged: 'a equipa de salvamento já o tem',
     cancelled: 'cancelado',
     closed: (reason) => `encerrado pela equipa de salvamento (${reason})`,
     reopened: 'reaberto',
@@ -33,9 +33,10 @@ export const pt: AlertWords = {
   vesselNeedsHelp: 'Uma embarcação a menos de 20 milhas pede ajuda.',
   dangerNearby: 'Alguém comunicou um perigo a menos de 20 milhas de si.',
   reportedBy: (who) => `${who} comunicou que há alguém em perigo.`,
-  notYetAcknowledged: 'A equipa de salvamento ainda não o confirmou. Se puder, chame no canal 16 de VHF.',
-  callNow: 'Ainda ninguém confirmou: ligue agora.',
-  acknowledgeNow: 'Este email repete-se a cada 2 minutos até um operador confirmar.',
+  notYetAcknowledged:
+    'A equipa de salvamento ainda não acusou a receção. Se puder, chame no canal 16 de VHF.',
+  callNow: 'Ainda ninguém acusou a receção: ligue já.',
+  acknowledgeNow: 'Este email repete-se a cada 2 minutos até um operador acusar a receção.',
   acknowledged: (team) => `${team} viu o alerta. Continua aberto.`,
   saysSafe: (who) => `${who} premiu «Estou a salvo» e cancelou o SOS.`,
   noLongerNeeded: 'Quem o enviou cancelou-o.',
@@ -43,7 +44,7 @@ export const pt: AlertWords = {
   anotherOpen: 'Este SOS terminou, mas continua aberto outro da mesma pessoa.',
   closed: (team, reason) => `${team} encerrou o alerta: ${reason}.`,
   closedIsNotSafe: 'Isto não significa que estejam todos a salvo.',
-  stillNeedHelp: 'Se ainda precisa de ajuda, diga-o na aplicação ou chame no canal 16 de VHF.',
+  stillNeedHelp: 'Se ainda precisa de ajuda, diga-o na app ou chame no canal 16 de VHF.',
   reopened: 'A equipa de salvamento reabriu o alerta. Continua a ser precisa ajuda.',
 
   testFrom: (who) => `${who} está a testar o SOS`,
@@ -51,7 +52,7 @@ export const pt: AlertWords = {
   ownTest: 'O seu teste chegou a este telemóvel',
 
   labels: {
-    raised: 'Acionado',
+    raised: 'Emitido',
     received: 'Recebido',
     ended: 'Terminado',
     vessel: 'Embarcação',

@@ -23,7 +23,7 @@ const en = {
 export const SHARE_WORDS: Record<Language, typeof en> = {
   en,
   es: {
-    lead: 'El equipo de rescate ha calculado hacia dónde pueden arrastrar el viento y la corriente.',
+    lead: 'El equipo de rescate ha calculado la deriva que pueden causar el viento y la corriente.',
     report: 'Antes de unirte a la búsqueda, y si avistas algo, llama por el canal 16 de VHF o por teléfono.',
     message: 'Mensaje del equipo de rescate',
     object: 'A la deriva',
@@ -43,7 +43,7 @@ export const SHARE_WORDS: Record<Language, typeof en> = {
     signUp: 'Para verla en la app, regístrate con esta dirección de correo. Es gratis.',
   },
   pt: {
-    lead: 'A equipa de salvamento calculou para onde o vento e a corrente podem arrastar.',
+    lead: 'A equipa de salvamento calculou a deriva que o vento e a corrente podem causar.',
     report:
       'Antes de se juntar à busca, e se avistar alguma coisa, chame no canal 16 de VHF ou por telefone.',
     message: 'Mensagem da equipa de salvamento',

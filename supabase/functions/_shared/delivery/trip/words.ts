@@ -33,7 +33,7 @@ export const TRIP_WORDS: Record<Language, typeof en> = {
   pt: {
     sosOpen: 'O SOS continua aberto.',
     silent: (since) =>
-      `Não chega nenhuma posição desde ${since}. Pode dever-se a falta de cobertura ou de bateria.`,
+      `Não chega nenhuma posição desde ${since}. Pode dever-se a falta de rede ou de bateria.`,
     recovered: 'As posições voltaram a chegar.',
     overdue: (due) => `Não há registo do fim da viagem. O regresso estava previsto para ${due}.`,
     extended: (due) => `O regresso está agora previsto para ${due}.`,

@@ -67,6 +67,42 @@ test.each([
     { wind_u: 5, wind_v: 6 },
   ],
   [
+    'RTOFS from NOMADS',
+    {
+      u_velocity: { at: 0.2, long_name: 'eastward_sea_water_velocity (m/s) ' },
+      v_velocity: { at: 0.3, long_name: 'northward_sea_water_velocity (m/s) ' },
+      sst: { at: 18, long_name: 'sea_surface_temperature (degc) ' },
+    },
+    AXES,
+    { current_u: 0.2, current_v: 0.3, temperature: 18 },
+  ],
+  [
+    'GFS-Wave from NOMADS',
+    {
+      ugrdsfc: { at: 5, long_name: '** surface u-component of wind [m/s] ' },
+      vgrdsfc: { at: 6, long_name: '** surface v-component of wind [m/s] ' },
+    },
+    AXES,
+    { wind_u: 5, wind_v: 6 },
+  ],
+  [
+    'GFS-Wave from THREDDS',
+    {
+      Significant_height_of_wind_waves_surface: { at: 1, units: 'm' },
+      Significant_height_of_combined_wind_waves_and_swell_surface: { at: 2, units: 'm' },
+      Primary_wave_direction_surface: { at: 300, units: 'degree.true' },
+      Primary_wave_mean_period_surface: { at: 10, units: 's' },
+    },
+    AXES,
+    { wave_height: 2, wave_direction: 300, wave_period: 10, wave_energy: 0.49 * 4 * 9 },
+  ],
+  [
+    'CDO with an absolute time axis',
+    { sst: { at: ({ time }) => (time === 20_240_301 ? 18 : 19), units: 'degC' } },
+    { ...AXES, time: axis([20_240_229.5, 20_240_301], 'day as %Y%m%d.%f') },
+    { temperature: 18 },
+  ],
+  [
     'WAVEWATCH III',
     {
       phs0: named('sea_surface_wave_significant_height_partition_0', 'm', 1),

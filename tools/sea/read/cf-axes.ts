@@ -1,4 +1,4 @@
-import { decodeTimes, durationMs } from './cf-time';
+import { decodeTimes, durationMs, isTimeUnit } from './cf-time';
 import { coordinateValues } from './cf-values';
 import { type Container, textOf, type Variable } from './container';
 import { isWind, type Quantity, SURFACE_DEPTH_M, WIND_HEIGHT_M } from './quantities';
@@ -69,7 +69,7 @@ export function timeAxis(container: Container, variable: Variable): Axis | null 
     return /reference_time|reftime|_run/.test(names) ? 2 : /\b(valid_)?time\b/i.test(names) ? 0 : 1;
   };
   const [time] = all
-    .filter((other) => /\ssince\s/i.test(textOf(other, 'units')))
+    .filter((other) => isTimeUnit(textOf(other, 'units')))
     .sort((a, b) => doubt(a) - doubt(b));
   if (!time) return null;
   const axis = axisAlong(variable, time);

@@ -12,7 +12,7 @@ const UNIT_MS: [RegExp, number][] = [
 ];
 
 const ORIGIN =
-  /^(\d{1,4})[-/](\d\d?)[-/](\d\d?)(?:[T\s]+(\d\d?)(?::(\d\d?)(?::(\d\d?(?:\.\d*)?))?)?)?\s*(?:Z|UTC|GMT)?\s*(?:([+-]?)(\d\d?)(?::?(\d\d))?)?$/i;
+  /^(\d{1,4})[-/](\d\d?)[-/](\d\d?)(?:[T_\s]+(\d\d?)(?::(\d\d?)(?::(\d\d?(?:\.\d*)?))?)?)?\s*(?:Z|UTC|GMT)?\s*(?:([+-]?)(\d\d?)(?::?(\d\d))?)?$/i;
 
 const monthsWith = (february: number): number[] => [31, february, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 
@@ -24,6 +24,16 @@ const FIXED_CALENDARS: Partial<Record<string, number[]>> = {
   '366_day': monthsWith(29),
   '360_day': Array<number>(12).fill(30),
 };
+
+/** Values of the `calendar` attribute outside CF, and the CF calendar that each denotes. */
+const CALENDAR_ALIASES: Partial<Record<string, string>> = {
+  '': 'standard',
+  gregorian_proleptic: 'proleptic_gregorian',
+  iso8601: 'proleptic_gregorian',
+};
+
+/** CDO's absolute time axis, whose values are dates: 20240301.5 is noon on 1 March 2024. */
+const ABSOLUTE_TIME_UNITS = 'day as %Y%m%d.%f';
 
 const sum = (numbers: number[]): number => numbers.reduce((total, each) => total + each, 0);
 
@@ -54,8 +64,19 @@ export function durationMs(unit: string): number {
   return known[1];
 }
 
+export function isTimeUnit(units: string): boolean {
+  return units === ABSOLUTE_TIME_UNITS || /\ssince\s/i.test(units);
+}
+
+function decodeAbsoluteTime(value: number): number {
+  const date = Math.floor(value);
+  const midnight = gregorian(Math.floor(date / 10_000), Math.floor(date / 100) % 100, date % 100);
+  return midnight + Math.round(((value - date) * DAY_MS) / 1000) * 1000;
+}
+
 /** CF times, such as "hours since 1950-1-1", as epoch milliseconds to the nearest second. */
 export function decodeTimes(values: Float64Array, units: string, calendarName: string): Float64Array {
+  if (units === ABSOLUTE_TIME_UNITS) return values.map(decodeAbsoluteTime);
   const [unit, since = ''] = units.split(/\s+since\s+/i);
   const origin = ORIGIN.exec(since);
   if (!origin) throw new Unusable(`its time unit "${units}" has no readable date`);
@@ -66,7 +87,7 @@ export function decodeTimes(values: Float64Array, units: string, calendarName: s
   const intoDay = (hour * 60 + minute - zone) * 60_000 + second * 1000;
   const elapsed = values.map((value) => Math.round((intoDay + value * durationMs(unit)) / 1000) * 1000);
 
-  const calendar = calendarName.toLowerCase() || 'standard';
+  const calendar = CALENDAR_ALIASES[calendarName.toLowerCase()] ?? calendarName.toLowerCase();
   const months = FIXED_CALENDARS[calendar];
   if (months) {
     const intoYear = (sum(months.slice(0, month - 1)) + day - 1) * DAY_MS;

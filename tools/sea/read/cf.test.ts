@@ -131,6 +131,7 @@ describe.each([
     ['wind at 100 m', wind(1, 1, { long_name: '100 metre wind' }), AXES, 'not the wind at 10 m'],
     ['an ensemble', wind(1, 1), layered('number', axis([0, 1], '1')), '2 values along "number"'],
     ['an unknown unit', wind(1, 1, { units: 'Beaufort' }), AXES, '"Beaufort" is not a known unit'],
+    ['a bare u', { u: { at: 1, units: 'm/s' } }, AXES, 'u: it is not identified as wind or current'],
     ['no unit', { sst: { at: 20 } }, AXES, 'it has no unit'],
     ['half a vector', { uo: current(1, 1).uo }, AXES, 'the other component'],
     ['months', wind(1, 1), { ...AXES, time: axis([0, 1], 'months since 2024-03-01') }, 'not a fixed unit'],
@@ -155,6 +156,12 @@ test.each([
   ['mg/L', 'oxygen', 8, 250.016],
   ['kg m-3', 'chlorophyll', 2e-6, 2],
   ['milligram m-3', 'chlorophyll', 2, 2],
+  ['m s⁻¹', 'speed', 2, 2],
+  ['mg/m³', 'chlorophyll', 2, 2],
+  ['µmol/l', 'oxygen', 250, 250],
+  ['deg. C', 'temperature', 20, 20],
+  ['ºC', 'temperature', 20, 20],
+  ['degrees clockwise from north', 'angle', 90, 90],
   ['fathoms', 'length', 10, 18.288],
 ])('the unit "%s" is converted', (unit, measure, value, expected) => {
   const { factor, offset } = conversionFrom(unit, measure);
@@ -169,6 +176,9 @@ test.each([
   ['hours since 2024-03-01 12:00:00.000 UTC', '', 3, '2024-03-01T15:00Z'],
   ['minutes since 2024-03-01 00:00 -03:30', '', 30, '2024-03-01T04:00Z'],
   ['days since 1-1-1 00:00:0.0', '', 738_947, '2024-03-01T00:00Z'],
+  ['hours since 2024-03-01_06:00:00', '', 3, '2024-03-01T09:00Z'],
+  ['days since 0001-01-01', 'gregorian_proleptic', 738_945, '2024-03-01T00:00Z'],
+  ['day as %Y%m%d.%f', 'proleptic_gregorian', 20_240_301 + 1 / 24, '2024-03-01T01:00Z'],
   ['days since 2024-01-01', 'noleap', 59, '2024-03-01T00:00Z'],
 ])('the time unit "%s" is decoded', (units, calendar, value, expected) => {
   expect(decodeTimes(Float64Array.of(value), units, calendar)[0]).toBe(Date.parse(expected));

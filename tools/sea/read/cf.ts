@@ -7,6 +7,9 @@ import { orient } from './orient';
 import { isSeabed, isWind, type Match, WIND_HEIGHT_M } from './quantities';
 import { collect, type Contents, type Reading, Unusable } from './reading';
 
+/** Names that wind and current components share. */
+const AMBIGUOUS_NAME = /^[uv]$/i;
+
 function checkWindHeight(variable: Variable): void {
   const description = textOf(variable, 'long_name');
   const stated =
@@ -17,9 +20,11 @@ function checkWindHeight(variable: Variable): void {
     throw new Unusable(`it is not the wind at ${WIND_HEIGHT_M} m`);
 }
 
-/** GrADS servers, such as NOAA's NOMADS, give the unit only in brackets after the description. */
+/** GrADS servers, such as NOAA's NOMADS, give the unit only in brackets or parentheses after `long_name`. */
 function unitOf(variable: Variable): string {
-  return textOf(variable, 'units') || (/\[([^[\]]+)\]$/.exec(textOf(variable, 'long_name'))?.[1] ?? '');
+  return (
+    textOf(variable, 'units') || (/[[(]([^[\]()]+)[\])]$/.exec(textOf(variable, 'long_name'))?.[1] ?? '')
+  );
 }
 
 function describe(container: Container, variable: Variable, { quantity, rank }: Match): Reading {
@@ -77,8 +82,15 @@ export function readCf(container: Container): Contents {
   const credits = ['institution', 'source'].map((name) => textOf(container, name)).filter(Boolean);
   const contents: Contents = { producer: [...new Set(credits)].join(', '), readings: [], skipped: [] };
   for (const variable of container.variables) {
-    const match = variable.shape.length >= 2 && identify(variable);
-    if (match) collect(contents, variable.name, () => describe(container, variable, match));
+    if (variable.shape.length < 2) continue;
+    const match = identify(variable);
+    if (match) {
+      collect(contents, variable.name, () => describe(container, variable, match));
+    } else if (AMBIGUOUS_NAME.test(variable.name)) {
+      contents.skipped.push(
+        `${variable.name}: it is not identified as wind or current; set its standard_name`,
+      );
+    }
   }
   return contents;
 }

@@ -25,7 +25,7 @@ const UNITS = {
     [/^fathoms?$/, 1.8288],
   ],
   angle: [
-    [/^(deg(true|t)?|)$/, 1],
+    [/^(deg(true|t|(clockwise)?from(true)?north)?|)$/, 1],
     [/^rad(ians?)?$/, 1 / RADIANS_PER_DEGREE],
   ],
   period: [[/^s$/, 1]],
@@ -58,6 +58,7 @@ const UNITS = {
 export type Measure = keyof typeof UNITS;
 
 const SHORTER: [RegExp, string][] = [
+  [/−/g, '-'],
   [/[_\s]per[_\s]/g, '/'],
   [/cubic[_\s]met(er|re)/g, 'm3'],
   [/met(er|re)s?/g, 'm'],
@@ -66,11 +67,11 @@ const SHORTER: [RegExp, string][] = [
   [/lit(er|re)s?/g, 'l'],
   [/grams?/g, 'g'],
   [/moles?/g, 'mol'],
-  [/degrees?|°/g, 'deg'],
+  [/deg(rees?)?\.?|°/g, 'deg'],
   [/kilo/g, 'k'],
   [/centi(?=m)/g, 'c'],
   [/milli/g, 'm'],
-  [/micro|[µμ]/g, 'u'],
+  [/micro|μ/g, 'u'],
   [/[_\s]?(oxygen|o2|chlorophyll|chla?)/g, ''],
   [/\*\*|[\^(){}]/g, ''],
   [/[\s._*]*(kg|[mslh])-1/g, '/$1'],
@@ -85,7 +86,9 @@ export interface Conversion {
 
 /** How to get from a file's unit, in any usual spelling, to ours. An unknown unit is never guessed at. */
 export function conversionFrom(unit: string, measure: Measure): Conversion {
-  const short = SHORTER.reduce((text, [long, symbol]) => text.replace(long, symbol), unit.toLowerCase());
+  // NFKC converts superscripts to digits. It would convert the ordinal indicator, typed for degrees, to "o".
+  const normalized = unit.replaceAll('º', '°').normalize('NFKC').toLowerCase();
+  const short = SHORTER.reduce((text, [long, symbol]) => text.replace(long, symbol), normalized);
   const spellings: Spellings = UNITS[measure];
   const [, factor, offset = 0] = spellings.find(([spelling]) => spelling.test(short)) ?? [];
   if (factor === undefined)

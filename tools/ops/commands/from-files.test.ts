@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { runOpsWith } from '../../../test/support/ops';
-import { AXES, current, lats, lons, netcdf, wind } from '../../../test/support/sea-files';
+import { AXES, current, lats, lons, netcdf, times, wind } from '../../../test/support/sea-files';
 
 const run = async (line, ...files) =>
   runOpsWith(
@@ -44,6 +44,15 @@ test('sea point gives each field in its unit', async () => {
     chlorophyll: 0.3,
     tide: 0,
     depth: 3200,
+  });
+});
+
+test('sea point defaults to the first time that all fields share', async () => {
+  const windFile = netcdf(wind(({ time }) => time, 0));
+  const laterCurrentFile = netcdf(current(0.5, 0), { ...AXES, time: times(3, 9) });
+  expect(await lastLine(run('sea point --at=31,-41', windFile, laterCurrentFile))).toMatchObject({
+    wind_u: 3,
+    current_u: 0.5,
   });
 });
 

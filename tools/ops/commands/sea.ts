@@ -8,7 +8,7 @@ import { type FileSea, withFiles } from '../../sea/files';
 import { atOption, fromOption, parseTime } from '../../sea/options';
 import { publish } from '../../sea/publish';
 import { prune } from '../../sea/remove';
-import { describeGrid, minuteOf } from '../../sea/report';
+import { describeGrid, formatExactTime, minuteOf } from '../../sea/report';
 import { connect, dataOf } from '../server';
 
 /** Pro+ looks back 7 days from a local midnight, which may be a day ago. */
@@ -68,9 +68,18 @@ async function dropOldData({ before = Date.now() - KEPT_DAYS * DAY_MS }: { befor
   for (const grid of dropped) console.log(`  ${describeGrid(grid)}`);
 }
 
+/** The earliest time by which every time-dependent field has started, or null if there is no such field. */
+function findCommonStart({ grids }: FileSea): number | null {
+  const startByField = new Map<string, number>();
+  for (const { field, times } of grids) {
+    if (times.length > 0) startByField.set(field, Math.min(times[0], startByField.get(field) ?? Infinity));
+  }
+  return startByField.size > 0 ? Math.max(...startByField.values()) : null;
+}
+
 async function showPoint(sea: FileSea, { at, time, json }: PointOptions): Promise<void> {
-  const starts = sea.grids.flatMap(({ times }) => times[0] ?? []);
-  const when = time ?? (starts.length > 0 ? Math.min(...starts) : Date.now());
+  const commonStart = findCommonStart(sea);
+  const when = time ?? commonStart ?? Date.now();
   const [values] = (await readValues(sea, at, [when])).values;
   const held = (Object.keys(UNITS) as (keyof PointValues)[]).filter((key) =>
     sea.grids.some(({ field }) => field === key.replace(/_[uv]$/, '')),
@@ -78,7 +87,7 @@ async function showPoint(sea: FileSea, { at, time, json }: PointOptions): Promis
   for (const reason of sea.skipped) console.error(`Left out: ${reason}.`);
   const shown = (key: keyof PointValues): number | null => values[key] && Number(values[key].toPrecision(7));
   if (json) return console.log(JSON.stringify(Object.fromEntries(held.map((key) => [key, shown(key)]))));
-  if (starts.length > 0) console.log(minuteOf(when));
+  if (commonStart !== null) console.log(formatExactTime(when));
   for (const key of held)
     console.log(`${key.padEnd(15)} ${values[key] === null ? 'missing' : `${shown(key)} ${UNITS[key]}`}`);
 }
@@ -100,7 +109,7 @@ export function register(program: Command): void {
     .description('read files at one position, with no server')
     .addOption(fromOption())
     .addOption(atOption())
-    .option('--time <time>', "an ISO time (default: the files' first)", parseTime)
+    .option('--time <time>', 'an ISO time (default: the first that all fields share)', parseTime)
     .option('--json', 'print the values as one line of JSON')
     .action((options: PointOptions) => withFiles(options.from, (files) => showPoint(files, options)));
 }

@@ -4,7 +4,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { Platform } from 'react-native';
 
 import { fakeDisk } from '../../../dev/device/expo-file-system';
-import { fakeMap } from '../../../dev/device/react-native-maps';
+import { fakeMap, getOverlayOrder } from '../../../dev/device/react-native-maps';
 import { layOutChart, setMapsKey, tileFile } from '../../../test/jest/chart';
 import { Chart } from './Chart';
 
@@ -65,6 +65,30 @@ test('a track across 180° is cut there, and framed the short way round', () => 
     [-180, -179.5],
   ]);
   expectCentre({ lat: -44, lon: -179.8 });
+});
+
+test('contours and lines stay above a layer that changes to another time', () => {
+  const createSource = (id, time) => ({
+    id,
+    folder: `${id}/${time}`,
+    version: time,
+    maxZoom: 13,
+    tileSize: 512,
+  });
+  const createChart = (time) => (
+    <Chart
+      overlays={[createSource('wind', time), createSource('contours', 0)]}
+      lines={[{ id: 'track', kind: 'track', points: [VIGO, CALLAO] }]}
+    />
+  );
+  render(createChart(1));
+  screen.rerender(createChart(2));
+  expect(getOverlayOrder()).toEqual([
+    'chart-tiles-base',
+    'chart-tiles-wind',
+    'chart-tiles-contours',
+    'chart-line-track',
+  ]);
 });
 
 test('with a full disk the chart says that the coast is missing, and draws it once there is room', async () => {

@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { type ReactElement, useImperativeHandle, useRef, useState } from 'react';
+import { Fragment, type ReactElement, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { UrlTile } from 'react-native-maps';
 
@@ -7,13 +7,21 @@ import { regionOf, toLatLng, viewOf } from './phone/region';
 import { AccuracyCircle, Area, Line, Pin } from './phone/Shapes';
 import { useTileFiles } from './phone/useTileFiles';
 import { MAX_ZOOM, viewFrom } from './projection';
-import type { Camera, ChartView, SurfaceProps } from './types';
+import type { Camera, ChartView, SurfaceProps, TileSource } from './types';
 
 const GLIDE_MS = 300;
 
 /** Android's map view crashes in a build with no Maps key, even with Google's own map hidden. */
 export function canShowSurface(): boolean {
   return Platform.OS !== 'android' || Constants.expoConfig?.extra?.hasAndroidMapsKey === true;
+}
+
+/**
+ * A React key for an overlay that is drawn above `sourcesBelow`. MapKit ignores `zIndex` and draws the last
+ * overlay mounted on top, so on iOS an overlay must remount whenever a tile source below it does.
+ */
+function getStackingKey(sourcesBelow: readonly TileSource[]): string {
+  return Platform.OS === 'ios' ? sourcesBelow.map(({ folder }) => folder).join() : '';
 }
 
 export function Surface({
@@ -86,7 +94,7 @@ export function Surface({
     >
       {sources.map(({ id, folder, tileSize, maxZoom }, index) => (
         <UrlTile
-          key={folder}
+          key={`${folder} ${getStackingKey(sources.slice(0, index))}`}
           testID={`chart-tiles-${id}`}
           // Offline, nothing is fetched from this address, but a change in it has the files read again.
           // On iOS that also lifts a layer over the others, so those above it change with it, in order.
@@ -100,13 +108,15 @@ export function Surface({
           zIndex={index - sources.length}
         />
       ))}
-      {accuracy && <AccuracyCircle {...accuracy} />}
-      {areas.map((area) => (
-        <Area key={area.id} {...area} />
-      ))}
-      {lines.map((line) => (
-        <Line key={line.id} {...line} />
-      ))}
+      <Fragment key={getStackingKey(sources)}>
+        {accuracy && <AccuracyCircle {...accuracy} />}
+        {areas.map((area) => (
+          <Area key={area.id} {...area} />
+        ))}
+        {lines.map((line) => (
+          <Line key={line.id} {...line} />
+        ))}
+      </Fragment>
       {markers.map((marker) => (
         <Pin key={marker.id} {...marker} />
       ))}

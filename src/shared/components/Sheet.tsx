@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBackButton } from '@/shared/hooks/useBackButton';
 import { palette, radius, space, touch } from '@/shared/theme';
 
 import { IconButton } from './IconButton';
@@ -39,6 +40,7 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheetModal>(null);
   useEffect(() => sheet.current?.present(), []);
+  useBackButton(() => sheet.current?.dismiss());
   return (
     <BottomSheetModal
       ref={sheet}

@@ -26,6 +26,8 @@ export function useLayerChoice(): [LayerChoice, (changes: Partial<LayerChoice>) 
 
   function choose(changes: Partial<LayerChoice>): void {
     const next = { ...choice, ...changes };
+    // A pending read of the stored choice would overwrite this one.
+    void client.cancelQueries({ queryKey });
     client.setQueryData(queryKey, next);
     savedValues.write(accountId, NAME, next).catch(warn('The choice of layers was not saved'));
   }

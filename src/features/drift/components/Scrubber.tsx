@@ -1,6 +1,5 @@
 import type { DriftRun } from '@domain/drift';
 import { HOUR_MS, lineEnd, searchPointAt, searchRadiusNm } from '@domain/drift-course';
-import Slider from '@react-native-community/slider';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
@@ -9,11 +8,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/shared/components/Button';
 import { IconButton } from '@/shared/components/IconButton';
+import { StepSlider } from '@/shared/components/StepSlider';
 import { Text } from '@/shared/components/Text';
 import type { DeviceFix } from '@/shared/device/fix';
 import { useNow } from '@/shared/hooks/useNow';
 import { useFormat } from '@/shared/i18n/useFormat';
-import { palette, radius, space, touch } from '@/shared/theme';
+import { palette, radius, space } from '@/shared/theme';
 
 import { unbroken, useFactWords, useLeg } from '../hooks/useDriftWords';
 import type { Playback } from '../hooks/usePlayback';
@@ -57,19 +57,12 @@ export function Scrubber({
             onPress={toggle}
           />
         </View>
-        <Slider
-          aria-label={t('drift.detail.time')}
-          aria-valuenow={hourOf(time ?? to)}
-          aria-valuetext={moment}
-          step={1}
-          maximumValue={hourOf(to)}
+        <StepSlider
+          label={t('drift.detail.time')}
           value={hourOf(time ?? to)}
+          valueText={moment}
+          maximumValue={hourOf(to)}
           onValueChange={(hour) => seek(Math.min(to, from + hour * HOUR_MS))}
-          tapToSeek
-          minimumTrackTintColor={palette.blue}
-          maximumTrackTintColor={palette.mist}
-          thumbTintColor={palette.navy}
-          style={styles.slider}
         />
         {from <= now && now <= to && (
           <Button variant="secondary" label={t('drift.detail.now')} onPress={() => seek(now)} />
@@ -91,5 +84,4 @@ export function Scrubber({
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', alignItems: 'center', gap: space.md, marginBottom: space.sm },
   play: { borderRadius: radius.pill, backgroundColor: palette.navy },
-  slider: { flex: 1, height: touch.regular },
 });

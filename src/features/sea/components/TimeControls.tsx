@@ -1,4 +1,3 @@
-import Slider from '@react-native-community/slider';
 import Lock from 'lucide-react-native/icons/lock';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
@@ -9,8 +8,9 @@ import { StyleSheet, View } from 'react-native';
 import { useEntitlement } from '@/features/account';
 import { IconButton } from '@/shared/components/IconButton';
 import { Sheet } from '@/shared/components/Sheet';
+import { StepSlider } from '@/shared/components/StepSlider';
 import { UpgradePrompt } from '@/shared/components/UpgradePrompt';
-import { palette, radius, space, touch } from '@/shared/theme';
+import { palette, radius, space } from '@/shared/theme';
 
 import type { Timeline } from '../hooks/useTimeline';
 import { useTimeNames } from '../hooks/useTimeNames';
@@ -30,21 +30,12 @@ export function TimeControls({ times, step, goTo, playing, togglePlay }: Timelin
           onPress={togglePlay}
         />
       </View>
-      <Slider
-        aria-label={t('sea.time')}
-        aria-valuemin={0}
-        aria-valuemax={times.length - 1}
-        aria-valuenow={step}
-        aria-valuetext={names.moment(times[step])}
-        maximumValue={times.length - 1}
-        step={1}
+      <StepSlider
+        label={t('sea.time')}
         value={step}
+        valueText={names.moment(times[step])}
+        maximumValue={times.length - 1}
         onValueChange={goTo}
-        tapToSeek
-        minimumTrackTintColor={palette.blue}
-        maximumTrackTintColor={palette.line}
-        thumbTintColor={palette.blue}
-        style={styles.slider}
       />
       {known && plan !== 'pro_plus' && (
         <>
@@ -63,5 +54,4 @@ export function TimeControls({ times, step, goTo, playing, togglePlay }: Timelin
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', alignItems: 'center' },
   play: { marginRight: space.sm, borderRadius: radius.pill, backgroundColor: palette.navy },
-  slider: { flex: 1, height: touch.regular },
 });

@@ -19,6 +19,7 @@ test('layers and point data', async ({ openApp, t }) => {
   await capture(page, 'depth');
 
   await showLayer(page, t, 'temperature');
+  await expectDrawn(page, 'temperature');
   await tapTheSea(page);
   await page.getByRole('table').first().waitFor();
   await capture(page, 'point');

@@ -4,6 +4,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
 import { Chart } from '@/shared/chart';
+import { regionOf } from '@/shared/chart/phone/region';
 import { savedValues } from '@/shared/database';
 import { queryClient } from '@/shared/query';
 import { server, session } from '@/shared/supabase/client';
@@ -118,6 +119,27 @@ test('playback loads the next time before it shows it, and stops at the end of t
   await expectOnMap('first', 21);
   expect(screen.getByLabelText('Play the forecast')).toBeOnTheScreen();
   expect(hoursAskedFor()).toEqual([9, 12, 15, 18, 21]);
+});
+
+test('offline, a viewed layer still shows after zooming out', async () => {
+  launch();
+  await waitFor(() => expect(tileFile('wind', AT_SEA, 6)).toBeDefined(), PATIENT);
+  act(() => setLink('none'));
+
+  const region = regionOf({ centre: AT_SEA, zoom: 6 }, { width: 390, height: 700 });
+  fireEvent(screen.getByTestId('chart-map'), 'regionChangeComplete', region);
+  await screen.findByText('No signal. Only what you viewed before can be shown.', {}, PATIENT);
+  expect(tileFile('wind', AT_SEA, 6)).toBeDefined();
+  expect(screen.getByText('Data from 09:00')).toBeOnTheScreen();
+});
+
+test('the time slider has a native accessibility label and value', async () => {
+  launch();
+  const slider = await screen.findByLabelText('Forecast time', {}, PATIENT);
+  expect(slider.props).toMatchObject({
+    accessibilityLabel: 'Forecast time',
+    accessibilityValue: { text: 'Today 09:00' },
+  });
 });
 
 test('nothing is downloaded while an SOS waits to be sent', async () => {

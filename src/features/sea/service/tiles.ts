@@ -6,6 +6,7 @@ import { server } from '@/shared/supabase/client';
 import type { CallOptions } from '@/shared/supabase/server';
 
 import { downloadTiles, type Wanted } from './download';
+import { getOverviewTiles } from './overview-tiles';
 import type { SavedFrame } from './saved-frame';
 import { createTileCache, folderOf, keyOf } from './tile-cache';
 import { openTile, tileFiles, tileUri } from './tile-files';
@@ -16,8 +17,10 @@ export function loadAccess(call: CallOptions): Promise<SeaAccess> {
   return server.rpc('sea_access', {}, seaAccessSchema, call);
 }
 
-export function fetchTiles(wanted: Wanted, signal: AbortSignal): Promise<void> {
-  return downloadTiles(server, tileCache, wanted, signal);
+/** Downloads `request.tiles`, and then their overviews. */
+export async function fetchTiles(request: Wanted, signal: AbortSignal): Promise<void> {
+  await downloadTiles(server, tileCache, request, signal);
+  await downloadTiles(server, tileCache, { ...request, tiles: getOverviewTiles(request.tiles) }, signal);
 }
 
 /** The chart only reads what is on the phone, so it draws the same with or without signal. */

@@ -10,7 +10,7 @@ import {
   TEST_PASSWORD,
 } from '../stack';
 
-export type Cast = Record<'mariner' | 'family' | 'vessel' | 'operator', Account>;
+export type Cast = Record<'mariner' | 'family' | 'vessel' | 'sailor' | 'operator', Account>;
 
 /** The account from an earlier run, as it was left, or else a new one. */
 async function demoAccount(
@@ -35,12 +35,14 @@ async function createWithPhone(profile: NewPerson): Promise<Account> {
 }
 
 export async function seedCast(): Promise<Cast> {
-  const [mariner, family, vessel, operator] = await Promise.all([
+  const [mariner, family, vessel, sailor, operator] = await Promise.all([
     demoAccount('mariner', (profile) => createWithPhone({ ...profile, vessel_name: 'Demo boat' })),
     demoAccount('family', createWithPhone),
     demoAccount('vessel', (profile) => createWithPhone({ ...profile, vessel_name: 'Demo trawler' })),
+    demoAccount('sailor', (profile) => createPerson({ ...profile, vessel_name: 'Demo sloop' })),
     demoAccount('operator', createOperator),
   ]);
   await linkContact(mariner, family);
-  return { mariner, family, vessel, operator };
+  for (const contact of [mariner, family]) await linkContact(sailor, contact);
+  return { mariner, family, vessel, sailor, operator };
 }

@@ -14,12 +14,13 @@ import {
   uniqueEmail,
 } from '../support';
 import { closeSheet, expectDrawn, showLayer } from '../support/sea';
-import { holdStop, tripBanner } from '../support/trips';
+import { installFakeClock, holdStop, tripBanner } from '../support/trips';
 
 test.beforeAll(() => publishDemoSea(serviceClient()));
 
 test('with no contact and no location', async ({ openApp, t }) => {
   const { page } = await openApp({ position: null });
+  await button(page, t('onboarding.later')).click();
   await button(page, t('trip.start')).waitFor();
   await capture(page, 'ashore');
   await button(page, t('trip.start')).click();
@@ -31,7 +32,7 @@ test('from start to stop', async ({ openApp, t, language }) => {
   const mariner = await createPerson({ language, default_interval_s: 300 });
   await linkContact(mariner, await createPerson({ display_name: 'Test contact' }));
   await rpc(mariner, 'invite_contact', { email: uniqueEmail('invited') });
-  const { page, context, moveTo } = await openApp({ as: mariner, prepare: (blank) => blank.clock.install() });
+  const { page, context, moveTo } = await openApp({ as: mariner, prepare: installFakeClock });
   await button(page, t('trip.start')).click();
   await field(page, t('trip.aboard')).waitFor();
   await capture(page, 'start');
@@ -48,8 +49,7 @@ test('from start to stop', async ({ openApp, t, language }) => {
   for (const leg of [1, 2, 3]) {
     await text(page, t('trip.sent', { age: '' })).waitFor();
     await moveTo({ lat: OFF_VIGO.lat - 0.004 * leg ** 2, lon: OFF_VIGO.lon - 0.02 * leg });
-    await page.clock.fastForward('05:00');
-    await page.waitForResponse(/report_trip/);
+    await Promise.all([page.waitForResponse(/report_trip/), page.clock.fastForward('05:00')]);
   }
   await capture(page, 'under-way');
   await tripBanner(page, t).click();

@@ -11,3 +11,11 @@ export async function holdStop(page: Page, t: Translate) {
   await tripBanner(page, t).waitFor({ state: 'hidden' });
   await page.mouse.up();
 }
+
+/** Installs Playwright's clock, and makes geolocation timestamps follow it. Call it before `page` loads. */
+export async function installFakeClock(page: Page) {
+  await page.clock.install();
+  await page.addInitScript(
+    "Object.defineProperty(GeolocationPosition.prototype, 'timestamp', { get: () => Date.now() });",
+  );
+}

@@ -68,7 +68,8 @@ begin
     perform private.refuse(422, 'too_many_fixes', 500);
   end if;
   sent := jsonb_populate_record(null::private.sent_trip, trip);
-  if (isfinite(clock) and sent.revision > 0 and isfinite(coalesce(sent.expected_return_at, clock))) is not true then
+  if (isfinite(clock) and sent.revision > 0) is not true
+    or sent.expected_return_at - clock not between interval '-100 years' and interval '100 years' then
     perform private.refuse(400, 'invalid_request');
   end if;
 

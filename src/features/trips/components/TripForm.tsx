@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LapsedNotice } from '@/features/auth';
 import { Button } from '@/shared/components/Button';
+import { DiscardGuard } from '@/shared/components/DiscardGuard';
 import { Notice } from '@/shared/components/Notice';
 import { Page } from '@/shared/components/Page';
 import { Problem } from '@/shared/components/Problem';
@@ -34,13 +35,14 @@ export function TripForm({ contacts, intervalS }: Props): ReactElement {
   const { t } = useTranslation();
   const access = useLocationAccess();
   const lastChosen = useTripStore(({ ended }) => ended?.contactIds);
+  const hasActiveTrip = useTripStore(({ trip }) => trip !== null);
   const linked = contacts.map(({ link_id }) => link_id);
   const stillLinked = (ids: string[]): string[] => ids.filter((id) => linked.includes(id));
   const { control, handleSubmit, getValues, setValue } = useForm({
     resolver: zodResolver(tripFormSchema),
     defaultValues: { contactIds: stillLinked(lastChosen ?? linked), intervalS, returnAt: '', aboard: '' },
   });
-  const { errors } = useFormState({ control });
+  const { errors, dirtyFields } = useFormState({ control });
   const begin = useMutation({ mutationFn: trips.begin });
 
   function submit(): void {
@@ -53,7 +55,9 @@ export function TripForm({ contacts, intervalS }: Props): ReactElement {
       title={t('trip.start')}
       footer={
         <>
-          {errors.contactIds && <Notice message={t('trip.chooseContact')} />}
+          {Object.keys(errors).length > 0 && (
+            <Notice message={t(errors.contactIds ? 'trip.chooseContact' : 'trip.checkFields')} />
+          )}
           <Problem error={begin.error} />
           <Button
             icon={Navigation}
@@ -91,6 +95,7 @@ export function TripForm({ contacts, intervalS }: Props): ReactElement {
         invalid={t('trip.aboardInvalid', { limit: LIMITS.aboard })}
       />
       <BrowserNotice />
+      <DiscardGuard unsaved={!hasActiveTrip && Boolean(dirtyFields.returnAt || dirtyFields.aboard)} />
     </Page>
   );
 }

@@ -5,6 +5,7 @@ export const trip = defineText({
     start: 'Start trip',
     contacts: 'Who follows this trip',
     chooseContact: 'Choose or add at least one contact.',
+    checkFields: 'Correct what is marked above.',
     firstContact: 'Add someone ashore. They see your track, and are told if it stops.',
     addContact: 'Add a contact',
     pendingContact: 'No account yet: told by email, without your position',
@@ -13,6 +14,8 @@ export const trip = defineText({
     intervalHint: 'Longer saves battery. Your contacts are told after {{silence}} with no position.',
     returnAt: 'Expected return (optional)',
     returnHint: 'You are reminded then, and can extend. 30 minutes later your contacts are told.',
+    returnHintNoNotifications:
+      'With no notifications, only the map reminds you then. 30 minutes later your contacts are told.',
     returnInvalid: 'Choose a day and time that is still to come, within {{days}} days.',
     aboard: 'People aboard (optional)',
     aboardInvalid: 'Enter a whole number from 1 to {{limit}}, counting yourself.',
@@ -92,6 +95,7 @@ export const trip = defineText({
     start: 'Iniciar travesía',
     contacts: 'Quién sigue esta travesía',
     chooseContact: 'Elige o añade al menos un contacto.',
+    checkFields: 'Corrige lo que está marcado arriba.',
     firstContact: 'Añade a alguien en tierra. Verá tu recorrido y recibirá un aviso si se interrumpe.',
     addContact: 'Añadir un contacto',
     pendingContact: 'Aún sin cuenta: se le avisa por correo, sin tu posición',
@@ -101,6 +105,8 @@ export const trip = defineText({
     returnAt: 'Regreso previsto (opcional)',
     returnHint:
       'A esa hora te lo recordamos y puedes ampliarla. 30 minutos después se avisa a tus contactos.',
+    returnHintNoNotifications:
+      'Sin notificaciones, solo el mapa te lo recuerda. 30 minutos después se avisa a tus contactos.',
     returnInvalid: 'Elige un día y una hora que no hayan pasado, en los próximos {{days}} días.',
     aboard: 'Personas a bordo (opcional)',
     aboardInvalid: 'Escribe un número entero de 1 a {{limit}}, contándote a ti.',
@@ -184,6 +190,7 @@ export const trip = defineText({
     start: 'Iniciar viagem',
     contacts: 'Quem segue esta viagem',
     chooseContact: 'Escolha ou adicione pelo menos um contacto.',
+    checkFields: 'Corrija o que está assinalado acima.',
     firstContact: 'Adicione alguém em terra. Verá o seu percurso e será avisado se este parar.',
     addContact: 'Adicionar um contacto',
     pendingContact: 'Ainda sem conta: é avisado por email, sem a sua posição',
@@ -193,6 +200,8 @@ export const trip = defineText({
     returnAt: 'Regresso previsto (opcional)',
     returnHint:
       'A essa hora recebe um lembrete e pode adiar. 30 minutos depois, os seus contactos são avisados.',
+    returnHintNoNotifications:
+      'Sem notificações, só o mapa lho lembra. 30 minutos depois, os seus contactos são avisados.',
     returnInvalid: 'Escolha um dia e uma hora que ainda não tenham passado, nos próximos {{days}} dias.',
     aboard: 'Pessoas a bordo (opcional)',
     aboardInvalid: 'Escreva um número inteiro de 1 a {{limit}}, a contar consigo.',

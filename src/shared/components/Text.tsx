@@ -15,6 +15,8 @@ export function Text({ variant = 'body', color, centred, style, ...rest }: Props
   return (
     <NativeText
       role={variant === 'title' ? 'heading' : undefined}
+      // Any larger, a title's long words would not fit a narrow phone.
+      maxFontSizeMultiplier={variant === 'title' ? 1.3 : undefined}
       style={[typeScale[variant], { color: ink }, centred && { textAlign: 'center' }, style]}
       {...rest}
     />

@@ -39,13 +39,13 @@ export function Countdown({ kind, deadline }: Props): ReactElement {
       {kind === 'test' && (
         <View style={styles.tag}>
           <View style={styles.page}>
-            <Badge tone="info" label={t('progress.testTag')} />
+            <Badge tone="info" label={t('testSos.tag')} />
           </View>
           <SosButton small />
         </View>
       )}
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
-        <Text variant="title" color={palette.white} centred maxFontSizeMultiplier={1.3}>
+        <Text variant="title" color={palette.white} centred>
           {t(`sos.countdown.${kind}`)}
         </Text>
         <View style={styles.breath} />
@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 20,
     paddingVertical: space.sm,
   },
-  breath: { flexGrow: 1, minHeight: space.lg, maxHeight: 40 },
+  breath: { flexGrow: 1, minHeight: space.md, maxHeight: 40 },
   letters: { fontSize: 22, lineHeight: 28 },
   send: { minHeight: 80 },
 });

@@ -1,14 +1,13 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { Text } from '@/shared/components/Text';
 import { fonts, palette } from '@/shared/theme';
 
-const STROKE = 14;
-/** What the title, the buttons and the note need of the screen's height. */
-const ROOM_FOR_THE_REST = 420;
+const LARGEST = 254;
+const SMALLEST = 72;
 
 interface Props {
   seconds: number;
@@ -16,18 +15,21 @@ interface Props {
   share: number;
 }
 
+/** Takes the height that is left over, so that large text pushes no button off the screen. */
 export function CountdownRing({ seconds, share }: Props): ReactElement {
   const { t } = useTranslation();
-  const size = Math.min(254, Math.max(120, useWindowDimensions().height - ROOM_FOR_THE_REST));
-  const r = (size - STROKE) / 2;
+  const [size, setSize] = useState(SMALLEST);
+  const strokeWidth = size / 18;
+  const r = (size - strokeWidth) / 2;
   const length = 2 * Math.PI * r;
-  const circle = { cx: size / 2, cy: size / 2, r, stroke: palette.white, strokeWidth: STROKE, fill: 'none' };
+  const circle = { cx: size / 2, cy: size / 2, r, stroke: palette.white, strokeWidth, fill: 'none' };
   return (
     <View
       accessible
       role="timer"
       aria-label={t('sos.countdown.seconds', { seconds })}
-      style={[styles.ring, { width: size, height: size }]}
+      onLayout={({ nativeEvent }) => setSize(Math.max(SMALLEST, nativeEvent.layout.height))}
+      style={styles.ring}
     >
       <View style={styles.fromTheTop}>
         <Svg width={size} height={size}>
@@ -48,6 +50,12 @@ export function CountdownRing({ seconds, share }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  ring: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
+  ring: {
+    height: SMALLEST,
+    maxHeight: LARGEST,
+    flexGrow: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   fromTheTop: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });

@@ -3,6 +3,7 @@ import { defineText } from '../define-text';
 export const testSos = defineText({
   en: {
     name: 'Test SOS',
+    tag: 'TEST',
     summary: 'Check the whole chain without mobilising anyone',
     intro: {
       title: 'Check it before you sail',
@@ -79,6 +80,7 @@ export const testSos = defineText({
   },
   es: {
     name: 'SOS de prueba',
+    tag: 'TEST',
     summary: 'Comprueba toda la cadena sin movilizar a nadie',
     intro: {
       title: 'Compruébalo antes de zarpar',
@@ -155,6 +157,7 @@ export const testSos = defineText({
   },
   pt: {
     name: 'SOS de teste',
+    tag: 'TESTE',
     summary: 'Verifique toda a cadeia sem mobilizar ninguém',
     intro: {
       title: 'Verifique antes de largar',

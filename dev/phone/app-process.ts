@@ -10,6 +10,8 @@ import { createTripService, type TripService } from '@/features/trips/service/tr
 import { createDatabase } from '@/shared/database/database';
 import type { Sql } from '@/shared/database/sql';
 import { type Clock, createClock } from '@/shared/device/clock';
+import type { DeviceFix } from '@/shared/device/fix';
+import { createFixDater } from '@/shared/device/fix-times';
 import type { Keychain } from '@/shared/device/keychain';
 import { shareLocation } from '@/shared/device/location-sharing';
 import { createOutbox } from '@/shared/outbox/outbox';
@@ -112,13 +114,15 @@ export function startApp({ hardware, disk, trueClock, ...address }: Surroundings
     }),
   };
   const outbox = createOutbox(core);
+  const correctTimestamps = createFixDater();
   const sos = createSosService({
     ...core,
     outbox,
     location: {
       lastKnown: async () => (hardware.locationPermitted ? hardware.lastKnown : null),
       current: () => whileAlive(() => takeReading(hardware, clock.now())),
-      defineTask: (onFixes) => system.on('fixes', onFixes),
+      defineTask: (onFixes) =>
+        system.on('fixes', (fixes: DeviceFix[]) => onFixes(correctTimestamps(fixes, clock.now()))),
     },
     locationNotice: () => ({ title: 'Vigiamar', body: 'SOS' }),
     reminder: {

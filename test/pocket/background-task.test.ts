@@ -2,6 +2,7 @@ import { until } from '../../dev/stack';
 import { ANCHORAGE, handset, pressAndPocket } from './handset';
 
 const ADRIFT = { lat: 42.26, lon: -9.51 };
+const DAY_MS = 86_400_000;
 
 let phone;
 
@@ -200,6 +201,24 @@ test('battery −1, a fix at 0° 0° and one with an absurd date are left out, a
   await phone.float(20, { lat: 0, lon: 0 });
 
   expect(await phone.records()).toMatchObject([{ state: 'sent', lat: null, lon: null, battery_pct: null }]);
+});
+
+describe.each([
+  ['a day ahead of', DAY_MS],
+  ['a day behind', -DAY_MS],
+  ['a GPS week rollover behind', -1024 * 7 * DAY_MS],
+])('with satellite timestamps %s the phone clock', (_description, offsetMs) => {
+  test('satellite fixes replace an earlier network fix, and reach the server as current', async () => {
+    await pressAndPocket(phone);
+    for (let elapsedS = 0; elapsedS < 20; elapsedS += 5) {
+      phone.sleep(5);
+      await phone.fix(ADRIFT, { at: Date.now() + offsetMs });
+    }
+
+    const [record] = await phone.records();
+    expect(record).toMatchObject(ADRIFT);
+    expect(record.received_at - record.fix_at).toBeLessThan(60_000);
+  });
 });
 
 describe('with nothing to wake the app', () => {

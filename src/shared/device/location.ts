@@ -3,7 +3,9 @@ import * as TaskManager from 'expo-task-manager';
 
 import { warn } from '@/shared/warn';
 
+import { clock } from './clock';
 import { type DeviceFix, toFix } from './fix';
+import { createFixDater } from './fix-times';
 import type { DeviceLocation, LocationAccess } from './location-types';
 
 const TASK = 'vigiamar-position';
@@ -26,9 +28,15 @@ function ifPermitted<T>(work: () => Promise<T>): Promise<T | null> {
     .catch(warn('Could not read the position'));
 }
 
-async function readFix(read: () => Promise<Location.LocationObject | null>): Promise<DeviceFix | null> {
-  const reading = await ifPermitted(read);
-  return reading && toFix(reading);
+const correctTimestamps = createFixDater();
+
+/**
+ * Converts readings that have just arrived, oldest first. Android stamps GPS readings with satellite time and
+ * others with the phone clock, so uncorrected timestamps cannot be compared when that clock is wrong.
+ */
+function toLiveFixes(readings: Location.LocationObject[]): DeviceFix[] {
+  const fixes = readings.flatMap((reading) => toFix(reading) ?? []);
+  return correctTimestamps(fixes, clock.now());
 }
 
 export const location: DeviceLocation = {
@@ -40,15 +48,21 @@ export const location: DeviceLocation = {
     return access();
   },
 
-  lastKnown: () => readFix(() => Location.getLastKnownPositionAsync()),
+  async lastKnown() {
+    const reading = await ifPermitted(() => Location.getLastKnownPositionAsync());
+    return reading && toFix(reading);
+  },
 
-  current: () => readFix(() => Location.getCurrentPositionAsync(PRECISE)),
+  async current() {
+    const reading = await ifPermitted(() => Location.getCurrentPositionAsync(PRECISE));
+    if (!reading) return null;
+    return toLiveFixes([reading]).at(0) ?? null;
+  },
 
   watch(onFix) {
     const watching = ifPermitted(() =>
       Location.watchPositionAsync({ ...PRECISE, timeInterval: 2000, distanceInterval: 0 }, (reading) => {
-        const fix = toFix(reading);
-        if (fix) onFix(fix);
+        for (const fix of toLiveFixes([reading])) onFix(fix);
       }),
     );
     return () => void watching.then((subscription) => subscription?.remove());
@@ -57,7 +71,7 @@ export const location: DeviceLocation = {
   defineTask(onFixes) {
     // A call that brings only an error is still a moment in which the app runs.
     TaskManager.defineTask<{ locations?: Location.LocationObject[] } | null>(TASK, ({ data }) =>
-      onFixes((data?.locations ?? []).flatMap((reading) => toFix(reading) ?? []).sort((a, b) => a.at - b.at)),
+      onFixes(toLiveFixes(data?.locations ?? [])),
     );
   },
 

@@ -1,6 +1,5 @@
 import type { LocationHolder } from '@/shared/device/location-sharing';
 
-import { createFixDater } from './fix-times';
 import type { TripSetup } from './setup';
 import { thin, withFix } from './track-rules';
 import type { TripBook } from './trip-book';
@@ -9,7 +8,6 @@ import type { Uplink } from './uplink';
 /** The trip's share of the phone's one stream of background fixes. */
 export function createRecorder(setup: TripSetup, book: TripBook, uplink: Uplink): LocationHolder {
   const { clock, store } = setup;
-  const onPhoneClock = createFixDater();
   let heardAt = -Infinity;
 
   return {
@@ -20,8 +18,7 @@ export function createRecorder(setup: TripSetup, book: TripBook, uplink: Uplink)
       return trip && { intervalMs: trip.intervalS * 1000, notice: setup.locationNotice() };
     },
 
-    onFixes(batch) {
-      const fixes = onPhoneClock(batch, clock.now());
+    onFixes(fixes) {
       return book.inTurn(async (trip) => {
         if (!trip) return;
         const due = thin(trip, fixes, heardAt, clock.now());

@@ -74,7 +74,8 @@ export function createOutbox({ clock, database, server, session, ...device }: Ou
       const wasTrying = state.getState().sos.trying;
       state.setState({ sos });
       probe.follow(sos);
-      // On a thin link, a batch of fixes would starve the SOS.
+      // On a thin link, polls, tile downloads or a batch of fixes would starve the SOS.
+      server.setUrgentOnly(sos.trying);
       if (sos.trying) routine.interrupt();
       else if (wasTrying) void routine.step();
     },

@@ -10,6 +10,8 @@ import type { Session } from './session';
 export interface CallOptions extends Limits {
   /** Goes as this account or not at all. */
   accountId?: string;
+  /** Exempts the call from `setUrgentOnly`. */
+  urgent?: boolean;
 }
 
 type Body = FunctionInvokeOptions['body'];
@@ -24,6 +26,8 @@ export interface Server {
   get<T>(path: string, schema: z.ZodType<T>, options?: CallOptions): Promise<T>;
   /** Whether our server answers a tiny request. Needs no sign-in. */
   probe(limits?: Limits): Promise<boolean>;
+  /** While enabled, new calls without `urgent` wait, within their timeout. Calls in flight continue. */
+  setUrgentOnly(enabled: boolean): void;
 }
 
 interface Reply {
@@ -55,6 +59,18 @@ function settle<T>(value: Late<T>): T {
 export function createServer({ url, key, clock, fetch }: Connection, session: Session): Server {
   // `accessToken` turns the SDK's own session keeping off. Each call names the token that it was checked for.
   const client = createClient(url, key, { accessToken: async () => null, global: { fetch } });
+  const deferredCalls = new Set<() => void>();
+  let urgentOnly = false;
+
+  function deferCall(signal: AbortSignal): Promise<void> {
+    return new Promise((resume, reject) => {
+      deferredCalls.add(resume);
+      signal.addEventListener('abort', () => {
+        deferredCalls.delete(resume);
+        reject(unreachable());
+      });
+    });
+  }
 
   function call<T>(
     schema: z.ZodType<T>,
@@ -64,6 +80,7 @@ export function createServer({ url, key, clock, fetch }: Connection, session: Se
     const accountId = options?.accountId ?? session.state.getState().account?.id;
     return withinLimits(clock, options ?? {}, async (signal) => {
       const token = await session.accessToken({ accountId });
+      if (urgentOnly && !options?.urgent) await deferCall(signal);
       const reply = await request(`Bearer ${token}`, signal);
       if (reply.status !== 401) return interpret(reply, schema);
       const renewed = await session.accessToken({ accountId, rejected: token });
@@ -102,5 +119,12 @@ export function createServer({ url, key, clock, fetch }: Connection, session: Se
         ({ body }) => probeReplySchema.safeParse(body).success,
         () => false,
       ),
+
+    setUrgentOnly(enabled) {
+      urgentOnly = enabled;
+      if (enabled) return;
+      for (const resume of deferredCalls) resume();
+      deferredCalls.clear();
+    },
   };
 }

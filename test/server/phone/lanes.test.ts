@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { z } from 'zod';
 
 import { refusalBody } from '@domain/refusal';
 
@@ -7,10 +8,20 @@ import { phaseOf } from '@/store/own-alert';
 import { ALERT_REQUESTS, SATELLITE_LINK } from '../../../dev/link/faults';
 import { manyNames, NAME_REQUESTS, namesQueue, namesTaken } from '../../../dev/phone/names-queue';
 import { SPOT } from '../../support/alerts';
-import { atSea, expectOneSos, HOUR, MINUTE, recordsOf, SECOND, sendSos } from '../../support/phone';
+import {
+  atSea,
+  expectOneSos,
+  HOUR,
+  MINUTE,
+  recordsOf,
+  SECOND,
+  secondsOf,
+  sendSos,
+} from '../../support/phone';
 
 const DANGER = { position: SPOT, targetType: 'person', note: 'Red jacket' };
 const backlogOf = (phone) => phone.app.outbox.state.getState();
+const fetchInbox = (phone) => phone.app.server.rpc('inbox', {}, z.unknown());
 
 describe('an SOS', () => {
   test('goes before 10,000 older items, which follow in order and in batches', async () => {
@@ -38,6 +49,28 @@ describe('an SOS', () => {
 
     await phone.advance(45 * SECOND);
     await expectOneSos({ mariner, phone });
+  });
+
+  test('is not delayed on a thin link by the queries that a reconnection refetches', async () => {
+    const { mariner, phone } = await atSea({ airplaneMode: true });
+    await sendSos(phone);
+    phone.link.add(SATELLITE_LINK);
+    phone.setAirplaneMode(false);
+    void Promise.allSettled(Array.from({ length: 8 }, () => fetchInbox(phone)));
+    await phone.advance(15 * SECOND);
+
+    expect(await recordsOf(mariner)).toHaveLength(1);
+  });
+
+  test('defers a query only until its own request ends', async () => {
+    const { phone } = await atSea();
+    phone.link.add({ mode: 'late', delayMs: 5 * SECOND, only: ALERT_REQUESTS });
+    await sendSos(phone);
+    const inbox = fetchInbox(phone);
+    await phone.advance(5 * SECOND);
+
+    expect(secondsOf(phone.link.exchanges)).toEqual([0, 5]);
+    expect(await inbox).toMatchObject({ alerts: [] });
   });
 
   test.each([{ mode: 'hang' }, { mode: 'status', status: 500 }])(

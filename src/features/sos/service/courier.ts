@@ -40,7 +40,11 @@ export function startCourier(setup: SosSetup, book: AlertBook, instruments: Inst
     }
 
     const namesThisAlert = alertReplySchema.refine((reply) => reply.id === id);
-    const reply = await server.post('alerts', compose, namesThisAlert, { ...limits, accountId });
+    const reply = await server.post('alerts', compose, namesThisAlert, {
+      ...limits,
+      accountId,
+      urgent: true,
+    });
     confirmedGrades.set(id, gradeOf(sent.fix, sentAt));
     amend(id, (alert) => {
       const confirmed = sent.seq > alert.confirmedSeq && { confirmedSeq: sent.seq, confirmedAt: sentAt };

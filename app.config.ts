@@ -76,6 +76,7 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-localization', { supportedLocales: Object.keys(LOCATION_PROMPTS) }],
     ['react-native-maps', { androidGoogleMapsApiKey }],
+    './plugins/with-android-http-client',
   ],
   experiments: { reactCompiler: true },
   extra: { hasAndroidMapsKey: androidGoogleMapsApiKey !== undefined },

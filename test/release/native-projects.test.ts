@@ -20,7 +20,7 @@ const isSiren = (path) => read(path) === read(`assets/sounds/${SIREN_SOUND}`);
 // Prebuild writes the two native projects from Expo's own template, and needs neither platform's SDK.
 beforeAll(async () => {
   for (const file of ['app.config.ts', 'package.json']) cpSync(join(PROJECT_ROOT, file), join(project, file));
-  for (const folder of ['assets', 'node_modules'])
+  for (const folder of ['assets', 'node_modules', 'plugins'])
     symlinkSync(join(PROJECT_ROOT, folder), join(project, folder));
   const expo = join(project, 'node_modules/expo');
   await promisify(execFile)(
@@ -66,6 +66,12 @@ describe('Android', () => {
     const services = (await manifests()).flatMap(({ application }) => application?.[0].service ?? []);
     const types = services.flatMap(({ $ }) => $['android:foregroundServiceType'] ?? []);
     expect(types.sort()).toEqual(['location', 'mediaPlayback']);
+  });
+
+  test('installs the HTTP/1.1 client before React Native loads', () => {
+    expect(read('android/app/src/main/java/org/vigiamar/app/MainApplication.kt')).toMatch(
+      /super\.onCreate\(\).*setOkHttpClientFactory.*Protocol\.HTTP_1_1.*loadReactNative\(this\)/s,
+    );
   });
 
   test('holds the sound that an SOS push names', () => {

@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 
 import { lasting } from './lasting';
 
-export const AFTER_FIRST_UNLOCK = 0;
+export const AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY = 1;
 export const WHEN_UNLOCKED = 5;
 
 export const fakeKeychain = lasting('keychain', {

@@ -8,7 +8,7 @@ interface Notification {
   request: { content: { data: unknown } };
 }
 
-export const AndroidImportance = { HIGH: 6, MAX: 7 };
+export const AndroidImportance = { NONE: 2, HIGH: 6, MAX: 7 };
 export const AndroidAudioUsage = { ALARM: 4 };
 export const AndroidNotificationVisibility = { PUBLIC: 1 };
 export const SchedulableTriggerInputTypes = { TIME_INTERVAL: 'timeInterval' };
@@ -22,6 +22,8 @@ export const fakeNotifications = {
   /** Null is a build without the platform's push keys. */
   token: 'device-token' as string | null,
   channels: new Map<string, NotificationChannelInput>(),
+  /** Ids of the channels that the user has disabled in Android's settings. */
+  blockedChannels: [] as string[],
   scheduled: new Map<string | undefined, NotificationRequestInput>(),
   presented: [] as Notification[],
   lastResponse: null as { notification: Notification } | null,
@@ -46,6 +48,7 @@ export const fakeNotifications = {
       answer: 'granted',
       token: 'device-token',
       channels: new Map(),
+      blockedChannels: [],
       scheduled: new Map(),
       presented: [],
       lastResponse: null,
@@ -91,6 +94,11 @@ export async function setNotificationChannelAsync(
   input: NotificationChannelInput,
 ): Promise<void> {
   fakeNotifications.channels.set(id, input);
+}
+
+export async function getNotificationChannelAsync(id: string): Promise<NotificationChannelInput | null> {
+  if (fakeNotifications.blockedChannels.includes(id)) return { name: id, importance: AndroidImportance.NONE };
+  return fakeNotifications.channels.get(id) ?? null;
 }
 
 export async function scheduleNotificationAsync(request: NotificationRequestInput): Promise<void> {

@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { App } from '@/app/App';
 import { markOnboarded } from '@/features/onboarding/service/steps';
@@ -13,6 +14,11 @@ import { ServerError } from '@/shared/supabase/server-error';
 // With no signal, these warnings are expected.
 const { warn } = console;
 console.warn = (...parts) => void (parts[1] instanceof ServerError || warn(...parts));
+
+/** Declares tests under the Android preset only. */
+export function describeOnAndroid(name: string, declareTests: () => void) {
+  if (Platform.OS === 'android') describe(name, declareTests);
+}
 
 export const button = (name: string | RegExp) => screen.getByRole('button', { name });
 export const heading = (name: string | RegExp) => screen.queryByRole('heading', { name });

@@ -12,6 +12,7 @@ import { fakeGps, reading } from '../../../dev/device/expo-location';
 import { fakeNotifications } from '../../../dev/device/expo-notifications';
 import {
   button,
+  describeOnAndroid,
   happen,
   heading,
   launchApp,
@@ -59,6 +60,13 @@ describe('an incoming alert', () => {
     expect(Linking.openURL).toHaveBeenLastCalledWith('tel:+34600000001');
     await press('Back');
     expect(button(/SOS from Lone fisher/)).toBeVisible();
+  });
+
+  test('sounds when a poll finds it while the app is in the background', async () => {
+    await launchApp();
+    await happen(() => setAppState('background'));
+    await inboxHolds([alertFrom('Lone fisher')]);
+    expect(fakeAudio.playing).toBe(true);
   });
 
   test('gives family abroad a number that works from there', async () => {
@@ -191,6 +199,15 @@ describe('a tapped push', () => {
     await happen(() => fakeNotifications.tap(pushAbout(alertFrom('Lone fisher'), randomUUID())));
     expect(navigator.getCurrentRoute().name).toBe('Map');
     expect(bodiesSentTo('open_notice')).toEqual([]);
+  });
+});
+
+describeOnAndroid('with the SOS notification channel disabled', () => {
+  test('Settings says that alerts cannot arrive', async () => {
+    fakeNotifications.blockedChannels = ['sos'];
+    await launchApp();
+    await happen(() => navigator.navigate('Settings'));
+    expect(screen.getByText(/Notifications are not allowed/)).toBeVisible();
   });
 });
 

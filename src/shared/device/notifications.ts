@@ -43,9 +43,19 @@ async function createChannels(): Promise<void> {
   });
 }
 
-function toAccess({ status, canAskAgain }: Notifications.NotificationPermissionsStatus): NotificationAccess {
+/** Android lets the user disable one channel while the app's permission stays granted. */
+async function isSosChannelBlocked(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync(PUSH_CHANNELS.sos);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
+async function readAccess(): Promise<NotificationAccess> {
+  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
   if (status === 'undetermined') return { level: 'unasked', canAskAgain };
-  return { level: status === 'granted' ? 'granted' : 'denied', canAskAgain };
+  if (status !== 'granted') return { level: 'denied', canAskAgain };
+  if (await isSosChannelBlocked()) return { level: 'denied', canAskAgain: false };
+  return { level: 'granted', canAskAgain };
 }
 
 function toToken({ type, data }: Notifications.DevicePushToken): PushToken {
@@ -59,11 +69,12 @@ function pushesIn(notification: Notifications.Notification): PushData[] {
 }
 
 export const notifications: DeviceNotifications = {
-  access: async () => toAccess(await Notifications.getPermissionsAsync()),
+  access: readAccess,
 
   async ask() {
     await createChannels();
-    return toAccess(await Notifications.requestPermissionsAsync());
+    await Notifications.requestPermissionsAsync();
+    return readAccess();
   },
 
   async token() {

@@ -1,11 +1,12 @@
 import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { Platform } from 'react-native';
 
 import { i18n } from '@/shared/i18n';
 
 import { clock } from './clock';
 
 let player: AudioPlayer | null = null;
-let wanted = false;
+let shouldPlay = false;
 
 function createPlayer(): AudioPlayer {
   const created = createAudioPlayer(require('@assets/sounds/siren.wav'));
@@ -15,24 +16,32 @@ function createPlayer(): AudioPlayer {
 }
 
 export async function startSiren(): Promise<void> {
-  wanted = true;
+  shouldPlay = true;
   await setAudioModeAsync({
     playsInSilentMode: true,
     shouldPlayInBackground: true,
-    interruptionMode: 'doNotMix',
+    // A poll can find an alert in the background, where iOS activates only a mixable audio session.
+    interruptionMode: Platform.OS === 'ios' ? 'mixWithOthers' : 'doNotMix',
   });
-  if (!wanted) return;
+  if (!shouldPlay) return;
   player ??= createPlayer();
   player.loop = true;
   player.play();
-  // Without lock screen controls, Android stops background sound after three minutes.
-  player.setActiveForLockScreen(true, { title: i18n.t('alarm.siren'), artist: i18n.t('common.appName') });
+  // Without lock screen controls, which require `doNotMix`, Android stops background sound after three minutes.
+  if (Platform.OS === 'android') {
+    player.setActiveForLockScreen(true, { title: i18n.t('alarm.siren'), artist: i18n.t('common.appName') });
+  }
 }
 
 export function stopSiren(): void {
-  wanted = false;
-  player?.pause();
-  player?.clearLockScreenControls();
+  shouldPlay = false;
+  if (!player) return;
+  player.pause();
+  player.clearLockScreenControls();
+  // expo-audio resumes an interrupted player when a call or notification sound ends, even after `pause()`.
+  player.remove();
+  player.release();
+  player = null;
 }
 
 /** Only a browser blocks sound, so on a phone the listener is never called. */

@@ -23,6 +23,8 @@ export function useWaitingWords(): WaitingWords {
   const saved = t('sos.waiting.saved');
   const noSignal = problem?.code === 'no_answer';
   if (!problem) return { saved, noSignal, sos: t('sos.waiting.sending') };
+  // No retry can succeed after this refusal, so the text must not promise one.
+  if (problem.code === 'account_gone') return { saved, noSignal, sos: t('errors.account_gone') };
   const seconds = trying || nextTryAt === null ? 0 : Math.floor((nextTryAt - now) / 1000);
   return {
     saved,

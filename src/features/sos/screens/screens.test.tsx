@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import { refusalBody } from '@domain/refusal';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { navigator } from '@/shared/navigation/navigator';
 import { useSessionStore } from '@/store/useSessionStore';
@@ -52,7 +53,7 @@ describe('the countdown', () => {
     expect(fakeAudio).toMatchObject({
       playing: true,
       loop: true,
-      onLockScreen: true,
+      onLockScreen: Platform.OS === 'android',
       mode: { playsInSilentMode: true, shouldPlayInBackground: true },
     });
 
@@ -122,6 +123,26 @@ describe('the emergency', () => {
     expect(fakeAudio.playing).toBe(true);
     await press('Mute siren');
     expect(fakeAudio.playing).toBe(false);
+  });
+
+  test('stays silent after a phone call during which the siren was muted', async () => {
+    await raise();
+    fakeAudio.beginInterruption();
+    await press('Mute siren');
+    fakeAudio.endInterruption();
+    expect(fakeAudio.playing).toBe(false);
+  });
+
+  test('does not promise to send an SOS from a deleted account', async () => {
+    const refusal = refusalBody({ code: 'account_gone', status: 403, limit: null });
+    await launchApp();
+    const fetchSpy = jest
+      .spyOn(globalThis, 'fetch')
+      .mockImplementation(async () => new Response(JSON.stringify(refusal), { status: 403 }));
+    await press('SOS');
+    await press('Send now');
+    fetchSpy.mockRestore();
+    expect(screen.getByText('This account no longer exists. Call on VHF 16 now.')).toBeVisible();
   });
 
   test('calls an old position old, until a new one comes', async () => {

@@ -45,7 +45,7 @@ export const centres = defineText({
     nearest: 'O centro mais próximo da lista com linha internacional',
     noCentre: 'O canal de socorro. Ainda não é possível sugerir um centro de salvamento.',
     general: 'Emergência geral · {{number}}',
-    testNumber: '{{number}} · TESTE, não liga',
+    testNumber: '{{number}} · TEST, não liga',
     notInTest: 'Um teste não liga a ninguém. Num SOS real, é marcado o {{number}}.',
     cannotDial: 'A chamada não começou. Marque o {{number}} em qualquer telefone ou chame no VHF 16.',
   },

@@ -157,7 +157,7 @@ export const testSos = defineText({
   },
   pt: {
     name: 'SOS de teste',
-    tag: 'TESTE',
+    tag: 'TEST',
     summary: 'Verifique toda a cadeia sem mobilizar ninguém',
     intro: {
       title: 'Verifique antes de largar',

@@ -1,6 +1,6 @@
+import { createFixDater } from '@/shared/device/fix-times';
 import { ownTripSchema } from '@/store/useTripStore';
 
-import { createFixDater } from './fix-times';
 import { thin, withFix } from './track-rules';
 
 const START = Date.UTC(2027, 0, 7);

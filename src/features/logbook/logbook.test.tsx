@@ -48,6 +48,21 @@ test('a waypoint keeps the exact position where it was marked, also when it is r
   expect(await waypointBook.newest(accountId, 5)).toMatchObject([{ name: 'Wreck', ...HERE, moved_at: null }]);
 });
 
+test('the search finds a waypoint beyond the first page, ignoring case, accents and word order', async () => {
+  const accountId = await signInEarlier({ plan: 'pro_plus' });
+  await waypointBook.add(accountId, 'Baixo de Cíes', HERE);
+  jest.setSystemTime(Date.now() + 1000);
+  for (let index = 0; index < 50; index++) await waypointBook.add(accountId, `Mark ${index}`, HERE);
+  await launchApp();
+  await openSection('Waypoints');
+
+  fireEvent.changeText(screen.getByLabelText('Search by name'), ' CIES baixo');
+  await pass(100);
+
+  expect(button(/Baixo de Cíes/)).toBeOnTheScreen();
+  expect(screen.queryByText(/^Mark \d/)).toBeNull();
+});
+
 test('Navigate gives bearing and distance, and an ETA only at a speed that is known to be current', async () => {
   const accountId = await signInEarlier({ plan: 'pro' });
   await waypointBook.add(accountId, 'Bank', { lat: HERE.lat - 0.2, lon: HERE.lon });

@@ -41,6 +41,8 @@ export function EntryList<Entry extends { id: string }>(props: Props<Entry>): Re
       // A new entry at the top must come into sight.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      // The search field's keyboard covers the SOS button.
+      keyboardDismissMode="on-drag"
       contentContainerStyle={styles.list}
       ListHeaderComponent={
         <View style={Boolean(head || error || refresh.error) && styles.block}>

@@ -1,6 +1,6 @@
 import { type Profile, profileFormSchema } from '@domain/profile';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +14,7 @@ import { TextField } from '@/shared/components/TextField';
 export function ProfileForm({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const { mutate, error, isPending, isSuccess } = useProfileChange();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(profileFormSchema),
@@ -28,9 +29,10 @@ export function ProfileForm({ profile }: { profile: Profile }): ReactElement {
     mutate({ ...form, phone: form.phone || null, vessel_name: form.vessel_name || null }),
   );
 
+  // goBack pops the top screen, which is an incoming alert if one opened during the save.
   useEffect(() => {
-    if (isSuccess) navigation.goBack();
-  }, [isSuccess, navigation]);
+    if (isSuccess && isFocused) navigation.goBack();
+  }, [isSuccess, isFocused, navigation]);
 
   return (
     <>

@@ -1,4 +1,5 @@
 import { button, capture, changeSubscription, row, setStoreMode, test, text } from '../support';
+import { lapseSignIn } from '../support/sos';
 
 test('plans', async ({ openApp, t }) => {
   const { page, context, account } = await openApp({ path: '/plans' });
@@ -38,4 +39,14 @@ test('plans', async ({ openApp, t }) => {
   await capture(page, 'delete');
   await button(page, t('deletion.action')).click();
   await capture(page, 'delete-question');
+});
+
+test('deleting with a lapsed sign-in', async ({ openApp, t }) => {
+  const { page, account } = await openApp();
+  await lapseSignIn(page, account);
+  await page.goto('/delete-account');
+  await button(page, t('deletion.local.action')).waitFor();
+  await capture(page, 'delete-lapsed');
+  await button(page, t('deletion.local.action')).click();
+  await capture(page, 'erase-question');
 });

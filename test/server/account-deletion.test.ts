@@ -30,17 +30,17 @@ import {
   refusalOf,
   sweepAfter,
 } from '../support/alerts';
-import { billingEvent } from '../support/billing';
+import { billingEvent, inDays } from '../support/billing';
 import { shareDrift, storeDrift } from '../support/shares';
 
 const deleteAccount = (account) => rpc(account, 'delete_account');
 const alertRow = async ({ id }) => (await sql('select * from alerts where id = $1', [id]))[0];
 
-/** Each of our tables, and of the auth service's logins and sessions, that holds any of these texts. */
+/** The tables of any schema that contain one of `texts`. The auth service's audit log is excluded. */
 async function tablesHolding(texts) {
   const tables = await sql(
     `select format('%I.%I', schemaname, tablename) as name from pg_tables
-     where schemaname in ('public', 'private', 'auth') and tablename <> 'audit_log_entries'`,
+     where schemaname not in ('pg_catalog', 'information_schema') and tablename <> 'audit_log_entries'`,
   );
   const searches = tables.map(
     ({ name }) => `select '${name}' as name from ${name} t where t::text ilike any ($1)`,
@@ -157,8 +157,21 @@ test('its old token, refresh token and password can do nothing', async () => {
   }
   for (const [name, body] of [
     ['alerts', alertRequest()],
+    [
+      'drift',
+      {
+        id: randomUUID(),
+        start_lat: 42,
+        start_lon: -10,
+        start_at: inDays(0),
+        object_type: 'person',
+        hours: 6,
+      },
+    ],
+    ['drift-share', { resend: randomUUID() }],
     ['push-token', { token: 'again', platform: 'ios' }],
     ['sea/tile', { layer: 'depth', z: 0, x: 0, y: 0 }],
+    ['sea/point', { lat: 42, lon: -10, times: [inDays(0)] }],
   ]) {
     expect(await refusalOf(callFunction(name, { token: mariner.token, body }))).toMatchObject({
       code: 'account_gone',

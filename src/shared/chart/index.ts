@@ -1,4 +1,5 @@
 export { seasInView } from './base/seas';
+export { removeBaseTiles } from './base/source';
 export { Chart } from './Chart';
 export { markersInSight } from './markers-in-sight';
 export { PositionPicker } from './PositionPicker';

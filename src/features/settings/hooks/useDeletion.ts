@@ -12,6 +12,11 @@ export function useDeletion(): UseMutationResult<void, Error, void> {
   return useMutation({ mutationFn: () => deleteAccount(accountId) });
 }
 
+export function useEraseLocalData(): UseMutationResult<void, Error, void> {
+  const accountId = useAccountId();
+  return useMutation({ mutationFn: () => eraseFromPhone(accountId) });
+}
+
 /** Finishes a deletion that was made on another device, or cut short on this one. */
 export function useDeletionWatch(): void {
   const accountId = useAccountId();

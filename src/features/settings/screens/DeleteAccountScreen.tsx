@@ -15,6 +15,7 @@ import { Row } from '@/shared/components/Row';
 import { RowGroup } from '@/shared/components/RowGroup';
 import { useSessionStore } from '@/store/useSessionStore';
 
+import { EraseLocalDataNotice } from '../components/EraseLocalDataNotice';
 import { useDeletion } from '../hooks/useDeletion';
 
 const CONSEQUENCES = [
@@ -26,6 +27,7 @@ const CONSEQUENCES = [
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();
   const email = useSessionStore(({ account }) => account?.email);
+  const isSessionLapsed = useSessionStore(({ status }) => status === 'lapsed');
   const subscription = useSubscription().data;
   const [asking, setAsking] = useState(false);
   const { mutate, error, isPending } = useDeletion();
@@ -44,6 +46,7 @@ export function DeleteAccountScreen(): ReactElement {
       }
     >
       <LapsedNotice />
+      {isSessionLapsed && <EraseLocalDataNotice />}
       {subscription && subscription.status !== 'canceled' && <Notice message={t('deletion.subscription')} />}
       <RowGroup>
         {CONSEQUENCES.map(([name, icon]) => (

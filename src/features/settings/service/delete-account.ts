@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { clearSavedSea } from '@/features/sea';
+import { removeBaseTiles } from '@/shared/chart';
 import { database } from '@/shared/database';
 import { removeSharedFiles } from '@/shared/device/sharing';
 import { auth, server } from '@/shared/supabase/client';
@@ -13,16 +14,21 @@ export function isAccountGone(error: unknown): boolean {
   return isRefusal(error) && error.code === 'account_gone';
 }
 
+async function eraseRowsAndFiles(accountId: string): Promise<void> {
+  // Tiles have no account_id, but their coordinates reveal which areas the user viewed.
+  await clearSavedSea();
+  removeBaseTiles();
+  removeSharedFiles();
+  await database.eraseAccount(accountId);
+}
+
 /** The data goes before the sign-in, so that a failure half-way is taken up again at the next launch. */
 export async function eraseFromPhone(accountId: string): Promise<void> {
   await auth.checkMayLeave();
-  // Tiles belong to no account, but they show which waters this one looked at.
-  await clearSavedSea();
-  removeSharedFiles();
-  await database.eraseAccount(accountId);
+  await eraseRowsAndFiles(accountId);
   await signOut();
-  // A fix or a reply may have been saved meanwhile.
-  await database.eraseAccount(accountId);
+  // A fix, a tile or a server reply may have been saved during sign-out.
+  await eraseRowsAndFiles(accountId);
 }
 
 export async function deleteAccount(accountId: string): Promise<void> {

@@ -1,15 +1,22 @@
 import Constants from 'expo-constants';
 
-import { cacheUri, fileExists, writeFile } from '@/shared/device/files';
+import { cacheUri, fileExists, removeFolder, writeFile } from '@/shared/device/files';
 
 import type { Tile } from '../types';
 import { packedTileOf } from './pack';
 import { openPack } from './packs';
 import { paintTile } from './paint';
 
+const CACHE_DIRECTORY = 'chart';
+
 /** Each release has its own folder, since it may draw the coast differently. */
 export function baseFolder(): string {
-  return cacheUri(`chart-${Constants.expoConfig?.version}`);
+  return cacheUri(`${CACHE_DIRECTORY}/${Constants.expoConfig?.version}`);
+}
+
+/** Deletes the rendered tiles of every release. */
+export function removeBaseTiles(): void {
+  removeFolder(cacheUri(CACHE_DIRECTORY));
 }
 
 let lastTurn = Promise.resolve();

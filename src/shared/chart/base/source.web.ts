@@ -7,6 +7,9 @@ export function baseFolder(): string {
   return '';
 }
 
+/** The web build keeps its base tiles in memory, so there are no files to delete. */
+export function removeBaseTiles(): void {}
+
 export async function loadBaseTile(tile: Tile): Promise<string> {
   const pack = await openPack(packedTileOf(tile).z);
   // The other zooms follow the one in sight, while there is still a connection.

@@ -22,6 +22,14 @@ export const deletion = defineText({
     question: 'Delete your account for good?',
     final: 'The account of {{email}} cannot be brought back.',
     confirm: 'Yes, delete it',
+    local: {
+      message: 'If the account is already deleted, this phone still has a copy of its data.',
+      action: 'Erase this phone’s copy',
+      question: 'Erase this phone’s copy?',
+      consequence:
+        'Anything not sent yet is lost, and you are signed out. Nothing is deleted from the server.',
+      confirm: 'Yes, erase it',
+    },
   },
   es: {
     title: 'Eliminar cuenta',
@@ -43,6 +51,14 @@ export const deletion = defineText({
     question: '¿Eliminar tu cuenta para siempre?',
     final: 'La cuenta de {{email}} no se podrá recuperar.',
     confirm: 'Sí, eliminarla',
+    local: {
+      message: 'Si la cuenta ya está eliminada, este teléfono aún guarda una copia de sus datos.',
+      action: 'Borrar la copia del teléfono',
+      question: '¿Borrar la copia de este teléfono?',
+      consequence:
+        'Se pierde lo que aún no se haya enviado y se cierra tu sesión. No se elimina nada del servidor.',
+      confirm: 'Sí, borrarla',
+    },
   },
   pt: {
     title: 'Eliminar conta',
@@ -64,5 +80,13 @@ export const deletion = defineText({
     question: 'Eliminar a sua conta de vez?',
     final: 'A conta de {{email}} não poderá ser recuperada.',
     confirm: 'Sim, eliminar',
+    local: {
+      message: 'Se a conta já foi eliminada, este telemóvel ainda guarda uma cópia dos dados.',
+      action: 'Apagar a cópia do telemóvel',
+      question: 'Apagar a cópia deste telemóvel?',
+      consequence:
+        'Perde-se o que ainda está por enviar e a sua sessão termina. Nada é eliminado do servidor.',
+      confirm: 'Sim, apagar',
+    },
   },
 });

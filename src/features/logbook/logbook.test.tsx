@@ -63,6 +63,20 @@ test('the search finds a waypoint beyond the first page, ignoring case, accents 
   expect(screen.queryByText(/^Mark \d/)).toBeNull();
 });
 
+test('a waypoint added during a search shows in the list', async () => {
+  const accountId = await signInEarlier({ plan: 'pro' });
+  for (let index = 0; index < 10; index++) await waypointBook.add(accountId, `Mark ${index}`, HERE);
+  await launchApp();
+  await openSection('Waypoints');
+  fireEvent.changeText(screen.getByLabelText('Search by name'), 'Mark 3');
+
+  await press('Add waypoint');
+  await press(/^Use my position/);
+  await saveAs('Reef');
+
+  expect(button(/Reef/)).toBeOnTheScreen();
+});
+
 test('Navigate gives bearing and distance, and an ETA only at a speed that is known to be current', async () => {
   const accountId = await signInEarlier({ plan: 'pro' });
   await waypointBook.add(accountId, 'Bank', { lat: HERE.lat - 0.2, lon: HERE.lon });

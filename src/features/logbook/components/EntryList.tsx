@@ -4,7 +4,7 @@ import { FlashList } from '@shopify/flash-list';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { LoadingCards } from '@/shared/components/LoadingCards';
 import { Notice } from '@/shared/components/Notice';
@@ -41,8 +41,9 @@ export function EntryList<Entry extends { id: string }>(props: Props<Entry>): Re
       // A new entry at the top must come into sight.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      // The search field's keyboard covers the SOS button.
-      keyboardDismissMode="on-drag"
+      // The search field's keyboard covers the SOS button. On web, keyboardDismissMode would also blur the
+      // field when filtering shortens the list.
+      onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={styles.list}
       ListHeaderComponent={
         <View style={Boolean(head || error || refresh.error) && styles.block}>

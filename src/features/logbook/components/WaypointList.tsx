@@ -20,7 +20,7 @@ const SEARCH_FROM = 10;
 export function WaypointList(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { control } = useForm({ defaultValues: { search: '' } });
+  const { control, reset } = useForm({ defaultValues: { search: '' } });
   const words = plainText(useWatch({ control, name: 'search' })).match(/\S+/g);
   const [count, onEndReached] = useListLength();
   const { waypoints, error, full } = useWaypoints(words ? Infinity : count);
@@ -28,6 +28,13 @@ export function WaypointList(): ReactElement {
     ({ name }) => words?.every((word) => plainText(name).includes(word)) ?? true,
   );
   const blank = words ? 'noMatch' : 'none';
+
+  function openNewWaypointForm(): void {
+    // An active search would hide the new waypoint after it is saved.
+    reset();
+    navigation.navigate('NewWaypoint');
+  }
+
   return (
     <EntryList
       section="waypoints"
@@ -40,11 +47,7 @@ export function WaypointList(): ReactElement {
           {full ? (
             <WaypointLimit />
           ) : (
-            <Button
-              icon={MapPinPlus}
-              label={t('waypoints.add')}
-              onPress={() => navigation.navigate('NewWaypoint')}
-            />
+            <Button icon={MapPinPlus} label={t('waypoints.add')} onPress={openNewWaypointForm} />
           )}
           {(words || (waypoints && waypoints.length >= SEARCH_FROM)) && (
             <TextField

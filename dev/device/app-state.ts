@@ -1,9 +1,11 @@
+import { EventEmitter } from 'node:events';
+
 import { lasting } from './lasting';
 
 type Status = 'active' | 'inactive' | 'background';
 
 const screen = lasting('app-state', { status: 'active' as Status });
-const listeners = new Set<(status: Status) => void>();
+const events = new EventEmitter().setMaxListeners(0);
 
 /** Stands in for React Native's AppState. */
 export const AppState = {
@@ -11,12 +13,17 @@ export const AppState = {
     return screen.status;
   },
   addEventListener(event: string, listener: (status: Status) => void): { remove(): void } {
-    if (event === 'change') listeners.add(listener);
-    return { remove: () => void listeners.delete(listener) };
+    events.on(event, listener);
+    return { remove: () => void events.off(event, listener) };
   },
 };
 
 export function setAppState(status: Status): void {
   screen.status = status;
-  for (const listener of [...listeners]) listener(status);
+  events.emit('change', status);
+}
+
+/** Emits the event that Android sends when its quick settings close. */
+export function emitWindowFocus(): void {
+  events.emit('focus');
 }

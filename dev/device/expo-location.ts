@@ -11,6 +11,8 @@ interface Permission {
   status: Status;
   granted: boolean;
   canAskAgain: boolean;
+  ios?: { accuracy: 'full' | 'reduced' };
+  android?: { accuracy: 'fine' | 'coarse' };
 }
 
 export const Accuracy = { Balanced: 3, High: 4 };
@@ -19,6 +21,8 @@ export const ActivityType = { OtherNavigation: 4 };
 export const fakeGps = lasting('gps', {
   foreground: 'granted' as Status,
   background: 'granted' as Status,
+  precise: true,
+  servicesEnabled: true,
   /** What the user answers when asked. */
   answers: { foreground: 'granted' as Status, background: 'granted' as Status },
   last: null as LocationObject | null,
@@ -65,13 +69,16 @@ export async function receive(...readings: LocationObject[]): Promise<void> {
 async function permission(which: 'foreground' | 'background', ask = false): Promise<Permission> {
   if (ask && fakeGps[which] === 'undetermined') fakeGps[which] = fakeGps.answers[which];
   const status = fakeGps[which];
-  return { status, granted: status === 'granted', canAskAgain: status !== 'denied' };
+  const response = { status, granted: status === 'granted', canAskAgain: status !== 'denied' };
+  if (Platform.OS === 'ios') return { ...response, ios: { accuracy: fakeGps.precise ? 'full' : 'reduced' } };
+  return { ...response, android: { accuracy: fakeGps.precise ? 'fine' : 'coarse' } };
 }
 
 export const getForegroundPermissionsAsync = (): Promise<Permission> => permission('foreground');
 export const getBackgroundPermissionsAsync = (): Promise<Permission> => permission('background');
 export const requestForegroundPermissionsAsync = (): Promise<Permission> => permission('foreground', true);
 export const requestBackgroundPermissionsAsync = (): Promise<Permission> => permission('background', true);
+export const hasServicesEnabledAsync = async (): Promise<boolean> => fakeGps.servicesEnabled;
 
 function requirePermission(): void {
   if (fakeGps.foreground !== 'granted') throw new Error('Not authorized to use location services');
@@ -110,7 +117,9 @@ export async function startLocationUpdatesAsync(task: string, options: LocationT
   if (Platform.OS === 'android' && !options.foregroundService && fakeGps.background !== 'granted') {
     throw new Error('Not authorized to use background location services');
   }
-  fakeGps.updates = { task, options };
+  if (Platform.OS === 'ios' && !fakeGps.servicesEnabled) throw new Error('Location services are disabled');
+  // With location services off, Android cancels the previous request, makes no new one, and reports no error.
+  fakeGps.updates = fakeGps.servicesEnabled ? { task, options } : null;
 }
 
 export async function hasStartedLocationUpdatesAsync(task: string): Promise<boolean> {

@@ -138,6 +138,7 @@ export function startApp({ hardware, disk, trueClock, ...address }: Surroundings
     outbox,
     store: tripStore,
     locationNotice: () => ({ title: 'Vigiamar', body: 'Trip' }),
+    getEndUploadNotice: () => ({ title: 'Vigiamar', body: 'Trip ended' }),
     reminder: {
       schedule: (at) => whileAlive(() => void (hardware.returnReminderAt = at)),
       cancel: () => whileAlive(() => void (hardware.returnReminderAt = null)),

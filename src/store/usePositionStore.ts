@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
 
-import { onForegroundChange } from '@/shared/device/app-state';
+import { onForegroundChange, onWindowFocus } from '@/shared/device/app-state';
 import { clock } from '@/shared/device/clock';
 import { betterFix, type DeviceFix } from '@/shared/device/fix';
 import { location } from '@/shared/device/location';
@@ -25,17 +25,19 @@ function keepAccess(access: LocationAccess): LocationAccess {
   return access;
 }
 
+function refreshAccess(): void {
+  void location.access().then(keepAccess);
+}
+
 export function askForLocation(level: 'while_in_use' | 'always'): Promise<LocationAccess> {
   return location.ask(level).then(keepAccess);
 }
 
 /** The permission, read again whenever the user comes back, perhaps from the phone's settings. */
 export function useLocationAccess(): LocationAccess | null {
-  useEffect(() => {
-    const read = (): void => void location.access().then(keepAccess);
-    read();
-    return onForegroundChange(read);
-  }, []);
+  useEffect(() => refreshAccess(), []);
+  useEffect(() => onForegroundChange(refreshAccess), []);
+  useEffect(() => onWindowFocus(refreshAccess), []);
   return usePositionStore((state) => state.access);
 }
 

@@ -1,4 +1,4 @@
-import { until } from '../../dev/stack';
+import { sql, until } from '../../dev/stack';
 import { ANCHORAGE, handset, pressAndPocket } from './handset';
 
 const ADRIFT = { lat: 42.26, lon: -9.51 };
@@ -163,7 +163,50 @@ describe('on a trip', () => {
     expect(phone.reminders()).toMatchObject([{ trigger: { seconds: 7200 } }]);
 
     await phone.trips.end();
-    expect([phone.reminders(), phone.fakeGps.updates]).toEqual([[], null]);
+    expect(phone.reminders()).toEqual([]);
+  });
+
+  test('the last fix before the return time schedules the reminder again', async () => {
+    await phone.beginTrip({ returnAt: Date.now() + 3_600_000 });
+    await phone.fix();
+    await phone.setLocked(true);
+    phone.sleep(3570);
+    await phone.fix();
+
+    expect(phone.reminders()).toMatchObject([{ trigger: { seconds: 30 } }]);
+  });
+
+  describe('that is ended offline, with the phone then locked', () => {
+    beforeEach(async () => {
+      await phone.beginTrip();
+      await phone.fix();
+      phone.link.add({ mode: 'offline' });
+      await phone.trips.end();
+      await phone.setLocked(true);
+      await phone.float(60);
+    });
+
+    test('the end uploads when coverage returns, and location updates then stop', async () => {
+      phone.restart();
+      phone.link.heal();
+      await phone.float(60);
+
+      const [{ trip_id }] = await phone.track();
+      expect(await sql('select state from trips where id = $1', [trip_id])).toEqual([{ state: 'ended' }]);
+      expect(phone.fakeGps.updates).toBeNull();
+    });
+
+    test('no further fix is recorded', async () => {
+      expect(await phone.recorded()).toEqual([0]);
+    });
+
+    test('location updates stop after two hours without coverage', async () => {
+      expect(phone.fakeGps.updates).not.toBeNull();
+      phone.sleep(7200);
+      await phone.fix();
+
+      expect(phone.fakeGps.updates).toBeNull();
+    });
   });
 
   test('an SOS quickens the one stream of fixes, and its end leaves the trip recording', async () => {

@@ -6,7 +6,7 @@ import { Linking, Platform } from 'react-native';
 import { replaceAnswer } from '@/shared/hooks/useSavedQuery';
 import { useTripStore } from '@/store/useTripStore';
 
-import { setAppState } from '../../../dev/device/app-state';
+import { emitWindowFocus, setAppState } from '../../../dev/device/app-state';
 import { fakeGps, reading, receive } from '../../../dev/device/expo-location';
 import { fakeNotifications } from '../../../dev/device/expo-notifications';
 import { fakePickerDialogs } from '../../../dev/device/react-native-community__datetimepicker';
@@ -15,11 +15,12 @@ import { button, happen, launchApp, pass, press, signInEarlier } from '../../../
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'));
 
 const HOUR = 3_600_000;
+const FULL_LOCATION_ACCESS = { background: 'granted', precise: true, servicesEnabled: true };
 const expectText = (text) => expect(screen.getAllByText(text)[0]).toBeVisible();
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  fakeGps.background = 'granted';
+  Object.assign(fakeGps, FULL_LOCATION_ACCESS);
   fakeNotifications.reset();
   const accountId = await signInEarlier({ default_interval_s: 300 });
   const contact = {
@@ -54,16 +55,25 @@ async function pickReturnTime(timestamp) {
 }
 
 describe('the form', () => {
-  test('is blocked without background location, until the phone’s settings allow it', async () => {
+  test.each([
+    [{ background: 'denied' }, /your track stops when the screen goes off/],
+    [{ precise: false }, /Turn on precise location/],
+    [{ servicesEnabled: false }, /Location is switched off/],
+  ])('is blocked while the location settings are %j', async (settings, expectedMessage) => {
+    await changePhoneSettings(fakeGps, settings);
+    expectText(expectedMessage);
+    expect(button('Start trip')).toBeDisabled();
+
+    await changePhoneSettings(fakeGps, FULL_LOCATION_ACCESS);
+    expect(button('Start trip')).toBeEnabled();
+  });
+
+  test('links to the phone’s settings when blocked', async () => {
     const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
     await changePhoneSettings(fakeGps, { background: 'denied' });
-    expectText(/your track stops when the screen goes off/);
-    expect(button('Start trip')).toBeDisabled();
     await press('Open phone settings');
-    expect(openSettings).toHaveBeenCalled();
 
-    await changePhoneSettings(fakeGps, { background: 'granted' });
-    expect(button('Start trip')).toBeEnabled();
+    expect(openSettings).toHaveBeenCalled();
   });
 
   test('starts location updates at the profile’s default interval', async () => {
@@ -133,4 +143,18 @@ describe('the banner', () => {
 
     expectText('No GPS fix');
   });
+});
+
+test('recording resumes when location services are switched back on', async () => {
+  await press('Start trip');
+  await changePhoneSettings(fakeGps, { servicesEnabled: false });
+  if (Platform.OS === 'android') {
+    fakeGps.servicesEnabled = true;
+    await happen(emitWindowFocus);
+  } else {
+    await changePhoneSettings(fakeGps, { servicesEnabled: true });
+  }
+  await happen(() => receive(reading(42.2, -9)));
+
+  expect(useTripStore.getState().trip.lastFix).toMatchObject({ lat: 42.2, lon: -9 });
 });

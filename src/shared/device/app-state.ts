@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 /** iOS says "inactive" at launch and under a system dialog. The user is still there. */
 export function isInForeground(): boolean {
@@ -10,4 +10,10 @@ export function onForegroundChange(listener: (inForeground: boolean) => void): (
     if (state === 'active' || state === 'background') listener(state === 'active');
   });
   return () => subscription.remove();
+}
+
+/** Calls `listener` when Android's quick settings close, which causes no foreground change. */
+export function onWindowFocus(listener: () => void): () => void {
+  const subscription = Platform.OS === 'android' ? AppState.addEventListener('focus', listener) : undefined;
+  return () => subscription?.remove();
 }

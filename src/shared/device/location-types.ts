@@ -4,6 +4,10 @@ export interface LocationAccess {
   level: 'unasked' | 'denied' | 'while_in_use' | 'always';
   /** False once only the phone's settings can give more. */
   canAskAgain: boolean;
+  /** False for approximate location, whose fixes are kilometres off and many minutes apart. */
+  precise: boolean;
+  /** The system-wide location switch. While it is off, Android accepts `startUpdates` but requests no fixes. */
+  servicesEnabled: boolean;
 }
 
 export interface BackgroundNeed {

@@ -15,11 +15,15 @@ const PRECISE = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: f
 
 async function access(): Promise<LocationAccess> {
   const inUse = await Location.getForegroundPermissionsAsync();
+  const servicesEnabled = await Location.hasServicesEnabledAsync();
+  const precise = inUse.ios?.accuracy !== 'reduced' && inUse.android?.accuracy !== 'coarse';
   if (!inUse.granted) {
-    return { level: inUse.status === 'undetermined' ? 'unasked' : 'denied', canAskAgain: inUse.canAskAgain };
+    const level = inUse.status === 'undetermined' ? 'unasked' : 'denied';
+    return { level, canAskAgain: inUse.canAskAgain, precise, servicesEnabled };
   }
   const always = await Location.getBackgroundPermissionsAsync();
-  return { level: always.granted ? 'always' : 'while_in_use', canAskAgain: always.canAskAgain };
+  const level = always.granted ? 'always' : 'while_in_use';
+  return { level, canAskAgain: always.canAskAgain, precise, servicesEnabled };
 }
 
 function ifPermitted<T>(work: () => Promise<T>): Promise<T | null> {

@@ -11,7 +11,7 @@ let poll: ReturnType<typeof setInterval> | undefined;
 
 async function access(): Promise<LocationAccess> {
   const { state } = await navigator.permissions.query({ name: 'geolocation' });
-  return { level: LEVELS[state], canAskAgain: state === 'prompt' };
+  return { level: LEVELS[state], canAskAgain: state === 'prompt', precise: true, servicesEnabled: true };
 }
 
 function locate(options: PositionOptions): Promise<DeviceFix | null> {

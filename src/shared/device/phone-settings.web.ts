@@ -4,3 +4,5 @@ import { i18n } from '@/shared/i18n';
 export async function openPhoneSettings(): Promise<void> {
   window.alert(i18n.t('common.browserSettings'));
 }
+
+export const openLocationSettings = openPhoneSettings;

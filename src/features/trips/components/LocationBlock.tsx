@@ -5,21 +5,28 @@ import { Platform } from 'react-native';
 
 import { Button } from '@/shared/components/Button';
 import { Notice } from '@/shared/components/Notice';
-import { openPhoneSettings } from '@/shared/device/phone-settings';
+import type { LocationAccess } from '@/shared/device/location-types';
+import { openLocationSettings } from '@/shared/device/phone-settings';
 import { askForLocation } from '@/store/usePositionStore';
 
-/** The settings are always offered, since iOS puts its question about "Always" only once. */
-export function LocationBlock({ canAsk }: { canAsk: boolean }): ReactElement {
+import { getLocationProblem } from '../location-problem';
+
+/** Explains why `access` blocks a trip. It always links to the settings, as iOS prompts for "Always" only once. */
+export function LocationBlock({ access }: { access: LocationAccess }): ReactElement | null {
   const { t } = useTranslation();
+  const problem = getLocationProblem(access);
+  if (!problem) return null;
   return (
     <>
       <Notice
         icon={LocateOff}
         title={t('trip.blocked.title')}
-        message={t(Platform.OS === 'web' ? 'trip.blocked.browser' : 'trip.blocked.phone')}
-        action={{ label: t('common.openPhoneSettings'), onPress: openPhoneSettings }}
+        message={t(Platform.OS === 'web' ? 'trip.blocked.browser' : `trip.blocked.${problem}`)}
+        action={{ label: t('common.openPhoneSettings'), onPress: () => openLocationSettings(access) }}
       />
-      {canAsk && <Button label={t('trip.blocked.allow')} onPress={() => askForLocation('always')} />}
+      {problem === 'permission' && access.canAskAgain && (
+        <Button label={t('trip.blocked.allow')} onPress={() => askForLocation('always')} />
+      )}
     </>
   );
 }

@@ -19,6 +19,7 @@ import { useLocationAccess } from '@/store/usePositionStore';
 import { useTripStore } from '@/store/useTripStore';
 
 import { tripFormSchema } from '../forms';
+import { getLocationProblem } from '../location-problem';
 import { trips } from '../service';
 import { BrowserNotice } from './BrowserNotice';
 import { ContactChoice } from './ContactChoice';
@@ -62,14 +63,14 @@ export function TripForm({ contacts, intervalS }: Props): ReactElement {
           <Button
             icon={Navigation}
             label={t('trip.start')}
-            disabled={access?.level !== 'always'}
+            disabled={!access || getLocationProblem(access) !== null}
             busy={begin.isPending}
             onPress={submit}
           />
         </>
       }
     >
-      {access && access.level !== 'always' && <LocationBlock canAsk={access.canAskAgain} />}
+      {access && <LocationBlock access={access} />}
       <LapsedNotice />
       <Controller
         control={control}

@@ -7,8 +7,9 @@ import { Notice } from '@/shared/components/Notice';
 import { Row } from '@/shared/components/Row';
 import { RowGroup } from '@/shared/components/RowGroup';
 import { Sheet } from '@/shared/components/Sheet';
-import { openPhoneSettings } from '@/shared/device/phone-settings';
+import { openLocationSettings } from '@/shared/device/phone-settings';
 import { useWording } from '@/shared/i18n/useWording';
+import { useLocationAccess } from '@/store/usePositionStore';
 import type { OwnTrip } from '@/store/useTripStore';
 
 import { useTripStatus } from '../hooks/useTripStatus';
@@ -18,7 +19,8 @@ import { ReturnTime } from './ReturnTime';
 export function TripSheet({ trip, onClose }: { trip: OwnTrip; onClose: () => void }): ReactElement {
   const { t, format } = useWording();
   const { underWay, upload, worries } = useTripStatus(trip);
-  const toSettings = { label: t('common.openPhoneSettings'), onPress: openPhoneSettings };
+  const access = useLocationAccess();
+  const toSettings = { label: t('common.openPhoneSettings'), onPress: () => openLocationSettings(access) };
   return (
     <Sheet title={t('trip.sheet.title')} onClose={onClose}>
       {worries.map((worry) => (

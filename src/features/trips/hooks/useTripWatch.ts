@@ -5,9 +5,9 @@ import { useLocationAccess } from '@/store/usePositionStore';
 
 import { trips } from '../service';
 
-/** Resumes a trip in a browser, and renews its location updates for a new permission or language. */
+/** Resumes a trip in a browser, and registers location updates again when location access or language changes. */
 export function useTripWatch(): void {
-  const level = useLocationAccess()?.level;
+  const { level, precise, servicesEnabled } = useLocationAccess() ?? {};
   const language = useLanguage();
-  useEffect(() => void trips.start().then(trips.renew), [level, language]);
+  useEffect(() => void trips.start().then(trips.renew), [level, precise, servicesEnabled, language]);
 }

@@ -24,6 +24,7 @@ export const trips = createTripService({
   auth,
   backgroundLocation,
   locationNotice: () => i18n.t('trip.recording', { returnObjects: true }),
+  getEndUploadNotice: () => i18n.t('trip.uploadingEnd', { returnObjects: true }),
   reminder: {
     schedule: (at) =>
       notifications.schedule({

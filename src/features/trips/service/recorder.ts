@@ -1,4 +1,5 @@
 import type { LocationHolder } from '@/shared/device/location-sharing';
+import type { OwnTrip } from '@/store/useTripStore';
 
 import type { TripSetup } from './setup';
 import { thin, withFix } from './track-rules';
@@ -9,6 +10,13 @@ import type { Uplink } from './uplink';
 export function createRecorder(setup: TripSetup, book: TripBook, uplink: Uplink): LocationHolder {
   const { clock, store } = setup;
   let heardAt = -Infinity;
+
+  // Android 12+ may fire a scheduled notification late, by up to an hour if it was scheduled long in advance.
+  async function rescheduleImminentReminder({ returnAt, intervalS }: OwnTrip): Promise<void> {
+    if (returnAt === null) return;
+    const remainingS = (returnAt - clock.now()) / 1000;
+    if (remainingS > 0 && remainingS <= 2 * intervalS) await setup.reminder.schedule(returnAt);
+  }
 
   return {
     async need() {
@@ -35,6 +43,7 @@ export function createRecorder(setup: TripSetup, book: TripBook, uplink: Uplink)
           store.setState({ diskRefused: true });
           throw error;
         }
+        await rescheduleImminentReminder(trip);
       });
     },
   };

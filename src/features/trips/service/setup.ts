@@ -21,6 +21,7 @@ export interface TripSetup {
   auth: Pick<Auth, 'addLeaveCheck'>;
   backgroundLocation: SharedLocation;
   locationNotice(): BackgroundNeed['notice'];
+  getEndUploadNotice(): BackgroundNeed['notice'];
   /** The local notification at the return time, which needs neither signal nor a running app. */
   reminder: { schedule(at: number): Promise<void>; cancel(): Promise<void> };
   readBatteryPct(): Promise<number | null>;

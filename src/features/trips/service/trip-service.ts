@@ -4,6 +4,7 @@ import { ServerError } from '@/shared/supabase/server-error';
 import { warn } from '@/shared/warn';
 import { isConfirmed, type OwnTrip, ownTripSchema } from '@/store/useTripStore';
 
+import { keepAwakeUntilTripUploads } from './end-upload';
 import { createRecorder } from './recorder';
 import type { TripSetup } from './setup';
 import { createTripBook } from './trip-book';
@@ -70,6 +71,7 @@ export function createTripService(setup: TripSetup): TripService {
 
   // At once, or the SOS service could find nobody needing the updates, and stop them.
   backgroundLocation.join(createRecorder(setup, book, uplink));
+  keepAwakeUntilTripUploads(setup);
 
   return {
     renew,

@@ -21,7 +21,9 @@ export const trip = defineText({
     aboardInvalid: 'Enter a whole number from 1 to {{limit}}, counting yourself.',
     blocked: {
       title: 'A trip needs your location',
-      phone: 'Set location to “Always”. Without it, your track stops when the screen goes off.',
+      servicesOff: 'Location is switched off on this phone. Switch it on.',
+      approximate: 'Turn on precise location. Without it, your position is miles off and rarely updated.',
+      permission: 'Set location to “Always”. Without it, your track stops when the screen goes off.',
       browser: 'Allow this page to read your position. Without it, your contacts see nothing.',
       allow: 'Allow location',
     },
@@ -66,7 +68,7 @@ export const trip = defineText({
       },
       location: {
         title: 'Location is restricted',
-        message: 'Your track may stop. Allow location at all times.',
+        message: 'Your track may stop. Keep location on, precise and set to “Always”.',
       },
       due: {
         title: 'Due back: extend or stop',
@@ -86,6 +88,10 @@ export const trip = defineText({
       },
     },
     recording: { title: 'Vigiamar is recording your trip', body: 'It keeps working with the screen off.' },
+    uploadingEnd: {
+      title: 'Trip ended',
+      body: 'Waiting for signal to tell your family. Your position is no longer recorded.',
+    },
     reminder: {
       title: 'Are you back?',
       body: 'Stop the trip or extend it. In 30 minutes your contacts are told that you are overdue.',
@@ -112,7 +118,9 @@ export const trip = defineText({
     aboardInvalid: 'Escribe un número entero de 1 a {{limit}}, contándote a ti.',
     blocked: {
       title: 'Una travesía necesita tu ubicación',
-      phone: 'Pon la ubicación en «Siempre». Si no, tu recorrido se corta al apagar la pantalla.',
+      servicesOff: 'La ubicación está desactivada en este teléfono. Actívala.',
+      approximate: 'Activa la ubicación exacta. Si no, tu posición se desvía millas y apenas se actualiza.',
+      permission: 'Pon la ubicación en «Siempre». Si no, tu recorrido se corta al apagar la pantalla.',
       browser: 'Permite que esta página lea tu posición. Si no, tus contactos no ven nada.',
       allow: 'Permitir ubicación',
     },
@@ -158,7 +166,7 @@ export const trip = defineText({
       },
       location: {
         title: 'Ubicación restringida',
-        message: 'Tu recorrido puede cortarse. Permite la ubicación en todo momento.',
+        message: 'Tu recorrido puede cortarse. Mantén la ubicación activada, exacta y en «Siempre».',
       },
       due: {
         title: 'Hora de volver: amplía o para',
@@ -180,6 +188,10 @@ export const trip = defineText({
     recording: {
       title: 'Vigiamar está registrando tu travesía',
       body: 'Sigue funcionando con la pantalla apagada.',
+    },
+    uploadingEnd: {
+      title: 'Travesía terminada',
+      body: 'Esperando cobertura para avisar a tu familia. Tu posición ya no se registra.',
     },
     reminder: {
       title: '¿Ya has vuelto?',
@@ -207,7 +219,11 @@ export const trip = defineText({
     aboardInvalid: 'Escreva um número inteiro de 1 a {{limit}}, a contar consigo.',
     blocked: {
       title: 'Uma viagem precisa da sua localização',
-      phone: 'Defina a localização como «Sempre». Caso contrário, o percurso para quando o ecrã se desliga.',
+      servicesOff: 'A localização está desligada neste telemóvel. Ligue-a.',
+      approximate:
+        'Ative a localização exata. Sem ela, a sua posição erra por milhas e raramente é atualizada.',
+      permission:
+        'Defina a localização como «Sempre». Caso contrário, o percurso para quando o ecrã se desliga.',
       browser: 'Permita que esta página leia a sua posição. Caso contrário, os seus contactos não veem nada.',
       allow: 'Permitir localização',
     },
@@ -252,7 +268,7 @@ export const trip = defineText({
       },
       location: {
         title: 'Localização restrita',
-        message: 'O seu percurso pode parar. Permita sempre a localização.',
+        message: 'O seu percurso pode parar. Mantenha a localização ligada, exata e em «Sempre».',
       },
       due: {
         title: 'Hora de voltar: adie ou pare',
@@ -274,6 +290,10 @@ export const trip = defineText({
     recording: {
       title: 'A Vigiamar está a registar a sua viagem',
       body: 'Continua a funcionar com o ecrã desligado.',
+    },
+    uploadingEnd: {
+      title: 'Viagem terminada',
+      body: 'À espera de rede para avisar a família. A sua posição já não é registada.',
     },
     reminder: {
       title: 'Já regressou?',

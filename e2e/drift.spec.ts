@@ -87,11 +87,6 @@ test('a drift that was received opens with no signal, plays, and is shared as PN
   await row(page, 'Drift from the rescue team').click();
   await expect(text(page, 'From rescue team')).toBeVisible();
   await expect(text(page, 'Orange jacket')).toBeVisible();
-  await expect(text(page, 'Whole drift')).toBeVisible();
-  await row(page, 'Thu 7 Jan').click();
-  await expect(page.getByRole('slider')).toHaveAttribute('aria-valuetext', 'Thu 7 Jan 23:42');
-  await page.getByRole('slider').click();
-  await expect(text(page, 'Thu 7 Jan 17:42')).toBeVisible();
 
   const [sea, land, ink] = [
     [206, 228, 243],
@@ -111,6 +106,13 @@ test('a drift that was received opens with no signal, plays, and is shared as PN
   expect(gif.numFrames()).toBe(26);
   expect(seaLeft[1], 'the search area grows').toBeLessThan(seaLeft[0]);
   expect(seaLeft[2]).toBeLessThan(seaLeft[1]);
+
+  // The opening playback has run during the downloads.
+  await expect(text(page, 'Whole drift')).toBeVisible();
+  await row(page, 'Thu 7 Jan').click();
+  await expect(page.getByRole('slider')).toHaveAttribute('aria-valuetext', 'Thu 7 Jan 23:42');
+  await page.getByRole('slider').click();
+  await expect(text(page, 'Thu 7 Jan 17:42')).toBeVisible();
 
   const state = async () =>
     (await rpc(operator, 'drift_deliveries', { drift_id: drift.id }))[0].delivery.state;

@@ -1,7 +1,14 @@
 import type { Language } from '@domain/language';
 import { test as base, expect } from '@playwright/test';
 
-import { type Account, createOperator, createPerson, healSenders, type NewPerson } from '../../dev/stack';
+import {
+  type Account,
+  createOperator,
+  createPerson,
+  healSenders,
+  type NewPerson,
+  sql,
+} from '../../dev/stack';
 import { startSweepTimer } from '../../dev/stack/timers';
 import { DESK_SCREEN, type Device, type DeviceOptions, newDevice, signInOnScreen } from './device';
 import { type Translate, wordsIn } from './words';
@@ -67,9 +74,11 @@ export const test = base.extend<Options & Fixtures>({
       return { ...device, account };
     }),
 
-  openConsole: ({ openApp, language: usual }, provide) =>
-    provide(async ({ as, profile, language = usual, ...options } = {}) => {
+  async openConsole({ openApp, language: usual }, provide) {
+    const operatorIds: string[] = [];
+    await provide(async ({ as, profile, language = usual, ...options } = {}) => {
       const operator = as ?? (await createOperator({ language, ...profile }));
+      operatorIds.push(operator.id);
       return openApp({
         as: operator,
         language,
@@ -78,5 +87,8 @@ export const test = base.extend<Options & Fixtures>({
         position: null,
         ...options,
       });
-    }),
+    });
+    // Every alert and reminder is mailed to every operator, so leftover operators slow down all later tests.
+    await sql(`update profiles set role = 'mariner' where id = any($1)`, [operatorIds]);
+  },
 });

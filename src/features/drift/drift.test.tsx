@@ -99,6 +99,15 @@ test('a cancelled GIF is not shared, and a full disk is reported and can be trie
   expect(screen.queryByText(/could not be made or shared/)).toBeNull();
 });
 
+test('a GIF in progress does not open the share sheet over another screen', async () => {
+  await openReceived();
+  await press('GIF');
+  expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+  await happen(() => navigator.navigate('Settings'));
+  await passUntil(() => !screen.queryByText(/^Making the GIF/, OFF_SCREEN));
+  expect(fakeShareSheet).toEqual([]);
+});
+
 test('“Now” gives the course from the phone to where the drift is at this moment', async () => {
   const start_at = new Date(Date.now() - 3 * 3_600_000).toISOString();
   const { lat, lon } = sampleDrift().path[3];
@@ -134,4 +143,17 @@ test('the form takes its time from the phone’s picker, and a second try is the
     hours: 24,
   });
   expect(second).toEqual(first);
+});
+
+test('the error of a failed calculation survives a blur and clears on an edit', async () => {
+  await signInEarlier({ plan: 'pro' });
+  await launchApp();
+  await happen(() => navigator.navigate('NewDrift', { lat: 42.5, lon: -9.25 }));
+  await press('Calculate');
+
+  await happen(() => fireEvent(screen.getByLabelText('Start point'), 'blur'));
+  expect(screen.getByText(/^No answer from the server/)).toBeOnTheScreen();
+
+  await happen(() => fireEvent.changeText(screen.getByLabelText('Start point'), '42 30 N 9 20 O'));
+  expect(screen.queryByText(/^No answer from the server/)).toBeNull();
 });

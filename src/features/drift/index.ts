@@ -4,6 +4,7 @@ export { DriftDays } from './components/DriftDays';
 export { DriftFacts } from './components/DriftFacts';
 export { DriftFields } from './components/DriftFields';
 export { ShareBar } from './components/ShareBar';
+export { useClearErrorOnEdit } from './hooks/useClearErrorOnEdit';
 export { useDriftBanners } from './hooks/useDriftBanners';
 export { useDriftForm } from './hooks/useDriftForm';
 export { useDriftShapes } from './hooks/useDriftShapes';

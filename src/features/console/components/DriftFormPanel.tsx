@@ -3,7 +3,7 @@ import Route from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DriftFields, useRunDrift } from '@/features/drift';
+import { DriftFields, useClearErrorOnEdit, useRunDrift } from '@/features/drift';
 import { Button } from '@/shared/components/Button';
 import { Notice } from '@/shared/components/Notice';
 import { Problem } from '@/shared/components/Problem';
@@ -28,6 +28,7 @@ export function DriftFormPanel({ incidentId, revisedId }: Props): ReactElement {
   const { incident } = useIncident(incidentId);
   const form = useRescueDriftForm(incident, useRescueDrift(revisedId).data);
   const run = useRunDrift(incidentId);
+  useClearErrorOnEdit(form, run);
 
   function preview(drift: DriftRun): void {
     rememberDrift(drift);

@@ -2,8 +2,9 @@ import { driftKmz, KMZ_TYPE } from '@domain/drift-kmz';
 import type { DriftDetail } from '@domain/drift-share';
 import { driftFileName, driftTitle } from '@domain/drift-words';
 import { readerFormat } from '@domain/reader-format';
+import { useFocusEffect } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 import { deviceTimeZone } from '@/shared/device/locale';
 import { shareFile } from '@/shared/device/sharing';
@@ -42,7 +43,8 @@ export function useDriftFiles(drift: DriftDetail): DriftFiles {
   const [progress, setProgress] = useState(0);
   const [poster, setPoster] = useState<PosterOrder>();
   const work = useRef<AbortController>(null);
-  useEffect(() => () => work.current?.abort(), []);
+  // Encoding takes seconds on a phone. Abort on blur, so that the share sheet never opens over an SOS alert.
+  useFocusEffect(useCallback(() => () => work.current?.abort(), []));
 
   async function make(kind: FileKind, signal: AbortSignal): Promise<Uint8Array | null> {
     const format = readerFormat(language, deviceTimeZone());

@@ -15,6 +15,7 @@ import type { ScreenProps } from '@/shared/navigation/routes';
 import { AllowanceLock } from '../components/AllowanceLock';
 import { DriftFields } from '../components/DriftFields';
 import { StartPicker } from '../components/StartPicker';
+import { useClearErrorOnEdit } from '../hooks/useClearErrorOnEdit';
 import { useDriftAllowance } from '../hooks/useDriftAllowance';
 import { useDriftForm } from '../hooks/useDriftForm';
 import { adoptDrift } from '../hooks/useOpenDrift';
@@ -26,6 +27,7 @@ export function NewDriftScreen({ navigation, route }: ScreenProps<'NewDrift'>): 
   const form = useDriftForm({ start: latLonSchema.safeParse(route.params).data });
   const { dirtyFields } = useFormState({ control: form.control });
   const run = useRunDrift(null, adoptDrift);
+  useClearErrorOnEdit(form, run);
 
   // An SOS or an incoming alert may have come up meanwhile, and must stay in front.
   const madeId = useIsFocused() ? run.data?.id : undefined;

@@ -7,6 +7,7 @@ import { shareDrift, storeDrift } from '../../test/support/shares';
 import { PROJECT_ROOT } from '../../tools/command-line';
 import {
   button,
+  callFunction,
   capture,
   createOperator,
   createPerson,
@@ -17,10 +18,13 @@ import {
   sql,
   test,
   text,
+  waitForMail,
 } from '../support';
 
 const MESSAGE = 'Two people in orange lifejackets. Search north of the line and report on VHF 16.';
 const SHORTENED = { mayTruncate: /Two people/ };
+/** Phone widths, tall enough for the whole email. */
+const EMAIL_VIEWPORTS = [390, 320].map((width) => ({ width, height: 3600 }));
 
 test('own drifts', async ({ openApp, t, language }) => {
   await publishDemoSea(serviceClient());
@@ -100,4 +104,28 @@ test('drifts from the rescue team', async ({ openApp, t, language }) => {
   await page.goto(`/drift/${randomUUID()}`);
   await expect(text(page, t('drift.detail.notHere'))).toBeVisible();
   await capture(page, 'not-here');
+});
+
+test('the email at phone width', async ({ page, language }) => {
+  await publishDemoSea(serviceClient());
+  const [operator, recipient] = await Promise.all([
+    createOperator(),
+    createPerson({ language, time_zone: 'Europe/Madrid' }),
+  ]);
+  const request = {
+    id: randomUUID(),
+    start_lat: 42.18,
+    start_lon: -9.04,
+    start_at: new Date().toISOString(),
+    object_type: 'raft',
+    hours: 24,
+  };
+  await callFunction('drift', { token: operator.token, body: request });
+  await shareDrift(operator, request, [recipient], MESSAGE);
+  const mail = await waitForMail(recipient.email, ({ attachments }) => attachments.length > 0);
+
+  const picture = mail.attachments.find(({ cid }) => cid);
+  const pictureUri = `data:image/png;base64,${picture.content.toString('base64')}`;
+  await page.setContent(mail.html.replace(`cid:${picture.cid}`, pictureUri));
+  await capture(page, 'email', { sizes: EMAIL_VIEWPORTS });
 });

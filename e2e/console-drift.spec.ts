@@ -1,7 +1,7 @@
 import { strFromU8, unzipSync } from 'fflate';
 
 import { publishDemoSea } from '../dev/sea/demo';
-import { family, fixAt, raise } from '../test/support/alerts';
+import { family, fixAt, raise, sendAlert } from '../test/support/alerts';
 import {
   breakSender,
   button,
@@ -13,12 +13,14 @@ import {
   test,
   waitForMail,
 } from './support';
-import { incidentPath } from './support/desk';
+import { incidentPath, pollNow } from './support/desk';
 
 const OFFSHORE = { lat: 41.5, lon: -10.75 };
 
 const kmzOf = (mail) => mail.attachments.find(({ filename }) => filename?.endsWith('.kmz'));
 
+// One worker runs this file, because each worker would publish its own copy of the demo data.
+test.describe.configure({ mode: 'default' });
 test.beforeAll(() => publishDemoSea(serviceClient()));
 
 test('check 11: an operator shares a drift, and a Free user gets it in the app and by email', async ({
@@ -103,6 +105,7 @@ test('a drift starts from a click or typed coordinates, and a refusal says why',
     [`50°10.84'S 120°2.31'W`, 'drift_no_current'],
   ]) {
     await start.fill(typed);
+    await expect(page.getByTestId('chart-marker-point')).toBeInViewport();
     await button(page, 'Calculate').click();
     await expect(page.getByText(t(`errors.${refusal}`))).toBeVisible();
   }
@@ -148,4 +151,17 @@ test('a refused email shows its reason, and goes when it is resent', async ({ op
   await expect(row).toContainText('Push and email sent');
   await expect(button(page, 'Resend')).toBeHidden();
   expect((await mailTo(contact.email)).filter(kmzOf)).toHaveLength(1);
+});
+
+test('the share form shows that the mariner has cancelled the SOS', async ({ openConsole }) => {
+  const mariner = await createPerson();
+  const sos = await raise(mariner, { fix: fixAt(OFFSHORE) });
+  const { page } = await openConsole({ path: incidentPath(sos) });
+  await button(page, 'Run drift').click();
+  await button(page, 'Calculate').click();
+  await button(page, 'Share drift').click();
+
+  await sendAlert(mariner, { ...sos, state: 'cancelled' });
+  await pollNow(page);
+  await expect(page.getByRole('region', { name: 'Share drift' })).toContainText('Says “I’m safe”');
 });

@@ -159,6 +159,7 @@ test(
     await raise(late);
     await pollNow(page);
     await expect.poll(() => cardsShown(page)).toEqual(['Late', 'Person in the water', 'Safe']);
+    await expect(queueOf(page)).toContainText('Reported by Witness');
     await expect(toReporter).toBeFocused();
 
     await button(page, 'Waiting: Late').click();

@@ -28,7 +28,8 @@ begin
   incidents := array(
     select private.incident_json(a) from public.alerts a
     where a.kind <> 'test' and a.dismissed_at is null
-    order by array_position('{sent,acknowledged,cancelled}', a.state), a.kind <> 'sos', a.waiting_since, a.id
+    -- A cancelled alert needs an operator's action, so it sorts before the acknowledged ones.
+    order by array_position('{sent,cancelled,acknowledged}', a.state), a.kind <> 'sos', a.waiting_since, a.id
   );
   update private.health h set seen_at = now() where h.part = 'console';
   return jsonb_build_object('server_time', now(), 'incidents', incidents, 'health', private.health_json());

@@ -81,7 +81,7 @@ test.each([
   expect(await onIncident(operator, 'incident_detail', sos)).toMatchObject({ state, fix: SPOT });
 });
 
-test('the queue has waiting SOS first, the oldest at the top', async () => {
+test('the queue is sorted: waiting SOS oldest first, reports, cancelled, acknowledged', async () => {
   const cancelled = await raise(mariner, { state: 'cancelled' });
   const taken = await raise(mariner);
   const report = await raise(mariner, { kind: 'report', target_type: 'vessel' });
@@ -90,7 +90,7 @@ test('the queue has waiting SOS first, the oldest at the top', async () => {
   await onIncident(operator, 'acknowledge_incident', taken);
 
   expect((await queueOf(operator)).incidents.map(({ id }) => id)).toEqual(
-    [older, newer, report, taken, cancelled].map(({ id }) => id),
+    [older, newer, report, cancelled, taken].map(({ id }) => id),
   );
 });
 

@@ -4,11 +4,11 @@ import Route from 'lucide-react-native/icons/route';
 import Scan from 'lucide-react-native/icons/scan';
 import Siren from 'lucide-react-native/icons/siren';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chart, type ChartHandle, type ChartView } from '@/shared/chart';
+import { Chart, type ChartHandle, type ChartView, markersInSight } from '@/shared/chart';
 import { Badge } from '@/shared/components/Badge';
 import { Button } from '@/shared/components/Button';
 import { IconButton } from '@/shared/components/IconButton';
@@ -51,6 +51,14 @@ export function DeskChart(): ReactElement {
   const inForm = useDesk(({ panel }) => panel === 'driftForm');
   const everyIncident = useQueue().data?.incidents.flatMap(({ fix }) => fix ?? []) ?? [];
   const subject = inForm && point ? [point] : shapes.fit.points;
+
+  // A typed start can lie outside the view, where a typing error would go unnoticed.
+  const revealPoint = useEffectEvent(() => {
+    if (!point || !view) return;
+    const isVisible = markersInSight([{ id: 'point', kind: 'waypoint', position: point }], view).length > 0;
+    if (!isVisible) chart.current?.centreOn(point);
+  });
+  useEffect(() => revealPoint(), [point]);
 
   return (
     <>

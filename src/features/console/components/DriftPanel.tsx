@@ -18,6 +18,7 @@ import { deskActions } from '../hooks/useDesk';
 import { useIncident } from '../hooks/useIncident';
 import { useIncidentWords } from '../hooks/useIncidentWords';
 import { useRescueDrift } from '../hooks/useRescueDrifts';
+import { EndingNotice } from './EndingNotice';
 import { Panel } from './Panel';
 import { ShareStates } from './ShareStates';
 
@@ -58,6 +59,7 @@ export function DriftPanel({ id, incidentId }: Props): ReactElement {
         )
       }
     >
+      {incident && <EndingNotice incident={incident} />}
       {error ? <Problem error={error} onRetry={() => void refetch()} /> : !drift && <LoadingCards />}
       {drift && (
         <>

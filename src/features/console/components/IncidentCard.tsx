@@ -21,7 +21,7 @@ export function IncidentCard({ incident }: { incident: Incident }): ReactElement
   const format = useFormat();
   const words = useIncidentWords();
   const now = useServerNow();
-  const { id, kind, state, fix, ending, acknowledgement, aboard, raised_at, received_at } = incident;
+  const { id, kind, state, fix, ending, acknowledgement, mariner, aboard, raised_at, received_at } = incident;
   const selected = useDesk(({ incidentId }) => incidentId === id);
   const late = Date.parse(received_at) - Date.parse(raised_at) >= LATE_MS;
 
@@ -37,6 +37,11 @@ export function IncidentCard({ incident }: { incident: Incident }): ReactElement
           kind === 'sos' && aboard !== null && t('incident.aboard', { aboard }),
         )}
       </Text>
+      {kind === 'report' && mariner && (
+        <Text variant="caption">
+          {t('incident.reportedBy', { name: incident.vessel_name ?? mariner.name })}
+        </Text>
+      )}
       {ending && (
         <Text variant="caption">
           {format.line(

@@ -1,23 +1,18 @@
 import type { Incident } from '@domain/console';
-import Archive from 'lucide-react-native/icons/archive';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/shared/components/Card';
 import { Notice } from '@/shared/components/Notice';
 import { Text } from '@/shared/components/Text';
-import { useFormat } from '@/shared/i18n/useFormat';
 
 import { deskActions } from '../hooks/useDesk';
-import { useIncidentWords } from '../hooks/useIncidentWords';
+import { EndingNotice } from './EndingNotice';
 
 /** What the operator must read before acting. */
 export function IncidentNotices({ incident }: { incident: Incident }): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
-  const words = useIncidentWords();
-  const { note, follows, ending, limited, dismissed_at } = incident;
+  const { note, follows, ending, limited } = incident;
   return (
     <>
       {note ? (
@@ -35,25 +30,7 @@ export function IncidentNotices({ incident }: { incident: Incident }): ReactElem
         />
       )}
       {limited && <Notice message={t('incident.limited')} />}
-      {ending?.by === 'mariner' && (
-        <Notice
-          tone="success"
-          icon={CircleCheck}
-          title={t('handling.safe.title')}
-          message={`${words.bothTimes(ending.at)}\n${t(dismissed_at ? 'handling.safe.dismissed' : 'handling.safe.message')}`}
-        />
-      )}
-      {ending?.reason && (
-        <Notice
-          tone="navy"
-          icon={Archive}
-          title={format.line(
-            t('incidentLog.closed', { name: words.operator(ending.operator_name) }),
-            t(`handling.reasons.${ending.reason}`),
-          )}
-          message={words.withQuote(words.bothTimes(ending.at), ending.note)}
-        />
-      )}
+      <EndingNotice incident={incident} />
     </>
   );
 }

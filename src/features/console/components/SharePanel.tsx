@@ -18,6 +18,7 @@ import { useIncident } from '../hooks/useIncident';
 import { useIncidentWords } from '../hooks/useIncidentWords';
 import { useRescueDrift } from '../hooks/useRescueDrifts';
 import { useSendShare } from '../hooks/useShares';
+import { EndingNotice } from './EndingNotice';
 import { Panel } from './Panel';
 import { RecipientPicker } from './RecipientPicker';
 
@@ -50,19 +51,16 @@ export function SharePanel({ id, incidentId }: Props): ReactElement {
   return (
     <Panel
       title={t('rescueDrift.share')}
-      subtitle={format.line(incident && words.title(incident), drift && titleOf(drift))}
+      subtitle={format.line(
+        incident && words.title(incident),
+        drift && titleOf(drift),
+        drift && `${t('drift.start')}: ${format.when(drift.start_at)}`,
+      )}
       onBack={showDrift}
       footer={
         <>
-          {refused && (
-            <Notice
-              message={
-                chosen.length === 0
-                  ? t('rescueDrift.chooseSomeone')
-                  : t('rescueDrift.tooMany', { limit: SHARE_LIMITS.recipients })
-              }
-            />
-          )}
+          {refused && <Notice message={t('rescueDrift.chooseSomeone')} />}
+          {incident && <EndingNotice incident={incident} />}
           <Problem error={share.error} />
           <Button
             icon={Send}

@@ -14,7 +14,7 @@ import { useFormat } from '@/shared/i18n/useFormat';
 import { space } from '@/shared/theme';
 
 import { useIncidentWords } from '../hooks/useIncidentWords';
-import { useSendShare, useShares } from '../hooks/useShares';
+import { useResendShare, useShares } from '../hooks/useShares';
 import { ToldRow } from './ToldRow';
 
 /** Sending again cannot give someone a phone. */
@@ -27,12 +27,12 @@ function needsResend({ delivery }: DriftShare): boolean {
   return isStuck(delivery.mail) || isStuck(delivery.push);
 }
 
-function ShareRow({ driftId, share }: { driftId: string; share: DriftShare }): ReactElement {
+function ShareRow({ share }: { share: DriftShare }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useIncidentWords();
-  const resend = useSendShare(driftId);
-  const { id, name, email, delivery, operator_name, shared_at } = share;
+  const resend = useResendShare(share);
+  const { name, email, delivery, operator_name, shared_at } = share;
   return (
     <ToldRow
       title={name ?? email}
@@ -47,7 +47,7 @@ function ShareRow({ driftId, share }: { driftId: string; share: DriftShare }): R
           label={t('rescueDrift.resend')}
           busy={resend.isPending}
           style={styles.resend}
-          onPress={() => resend.mutate({ resend: id })}
+          onPress={() => resend.mutate()}
         />
       )}
     </ToldRow>
@@ -67,7 +67,7 @@ export function ShareStates({ driftId }: { driftId: string }): ReactElement {
           {[...data]
             .sort((a, b) => Number(needsResend(b)) - Number(needsResend(a)))
             .map((share) => (
-              <ShareRow key={share.id} driftId={driftId} share={share} />
+              <ShareRow key={share.id} share={share} />
             ))}
         </RowGroup>
       )}

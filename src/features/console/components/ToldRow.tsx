@@ -17,9 +17,14 @@ interface Props {
 /** One person's delivery, with why it has not gone and how else to reach them. */
 export function ToldRow({ title, delivery, lines, children }: Props): ReactElement {
   const { t } = useTranslation();
+  const hasFailedChannel = delivery.push?.state === 'failed' || delivery.mail?.state === 'failed';
   return (
     <View role="group" aria-label={title}>
-      <DeliveryRow title={title} delivery={delivery} />
+      <DeliveryRow
+        title={title}
+        delivery={delivery}
+        flagged={hasFailedChannel && delivery.state !== 'opened'}
+      />
       <View style={styles.more}>
         {(['push', 'mail'] as const).map((name) => {
           const channel = delivery[name];

@@ -11,6 +11,8 @@ interface Desk {
   /** What fills the side panel. A poll never changes it, so a click cannot land on another incident. */
   panel: 'incident' | 'driftForm' | 'drift' | 'share' | null;
   incidentId: string | null;
+  /** The incident last opened. Leaving a drift returns to it, also when the drift's `incidentId` is null. */
+  lastIncidentId: string | null;
   driftId: string | null;
   /** The point last clicked on the chart, or the start in the drift form. */
   point: LatLon | null;
@@ -20,7 +22,7 @@ interface Desk {
   recipients: Record<string, Recipient>;
 }
 
-const NOTHING_OPEN = { panel: null, incidentId: null, driftId: null, point: null };
+const NOTHING_OPEN = { panel: null, incidentId: null, lastIncidentId: null, driftId: null, point: null };
 
 /** What the operator has in front of them. */
 export const useDesk = create<Desk>(() => ({
@@ -37,7 +39,8 @@ export const deskActions = {
   showList: (list: Desk['list']): void => setState({ list }),
   showWholeQueue: (): void => setState({ list: 'open', search: '' }),
   search: (search: string): void => setState({ search }),
-  showIncident: (incidentId: string): void => setState({ ...NOTHING_OPEN, panel: 'incident', incidentId }),
+  showIncident: (incidentId: string): void =>
+    setState({ ...NOTHING_OPEN, panel: 'incident', incidentId, lastIncidentId: incidentId }),
   showNothing: (): void => setState(NOTHING_OPEN),
   mark: (point: LatLon | null): void => setState({ point }),
   startDrift: (incidentId: string | null, point: LatLon | null = null): void =>
@@ -45,8 +48,11 @@ export const deskActions = {
   reviseDrift: (): void => setState({ panel: 'driftForm', point: null }),
   showDrift: (driftId: string): void => setState({ panel: 'drift', driftId, point: null }),
   shareDrift: (driftId: string): void => setState({ panel: 'share', driftId, point: null }),
-  leaveDrift: (): void =>
-    setState(({ incidentId }) => ({ ...NOTHING_OPEN, incidentId, panel: incidentId ? 'incident' : null })),
+  leaveDrift: (): void => {
+    const { lastIncidentId } = getState();
+    if (lastIncidentId) deskActions.showIncident(lastIncidentId);
+    else deskActions.showNothing();
+  },
   readDraft: (key: string): object | undefined => getState().drafts[key],
   keepDraft: (key: string, draft: object | undefined): void =>
     setState(({ drafts }) => ({ drafts: { ...drafts, [key]: draft } })),

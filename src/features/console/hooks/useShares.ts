@@ -1,4 +1,4 @@
-import type { DriftShare, Recipient, ShareRequest } from '@domain/drift-share';
+import type { DriftShare, Recipient, ShareForm } from '@domain/drift-share';
 import {
   keepPreviousData,
   skipToken,
@@ -10,7 +10,7 @@ import {
 
 import { POLL_MS, queryClient } from '@/shared/query';
 
-import { fetchOffered, fetchShares, findRecipients, sendShare } from '../service/drifts';
+import { fetchOffered, fetchShares, findRecipients, resendShare, sendShare } from '../service/drifts';
 import { INCIDENTS_KEY } from './useIncident';
 
 /** A first try ends within moments, and the operator is waiting to see how. */
@@ -30,19 +30,30 @@ export function useShares(driftId: string): UseQueryResult<DriftShare[]> {
   });
 }
 
+async function updateCachedShares(driftId: string, shares: DriftShare[]): Promise<void> {
+  const queryKey = sharesKey(driftId);
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, shares);
+  void queryClient.invalidateQueries({ queryKey: INCIDENTS_KEY });
+}
+
 export function useSendShare(
   driftId: string,
-  onSent?: () => void,
-): UseMutationResult<DriftShare[], Error, ShareRequest> {
-  const queryKey = sharesKey(driftId);
+  onSent: () => void,
+): UseMutationResult<DriftShare[], Error, ShareForm> {
   return useMutation({
-    mutationFn: sendShare,
+    mutationFn: (form) => sendShare(driftId, form),
     async onSuccess(shares) {
-      await queryClient.cancelQueries({ queryKey });
-      queryClient.setQueryData(queryKey, shares);
-      void queryClient.invalidateQueries({ queryKey: INCIDENTS_KEY });
-      onSent?.();
+      await updateCachedShares(driftId, shares);
+      onSent();
     },
+  });
+}
+
+export function useResendShare(share: DriftShare): UseMutationResult<DriftShare[], Error, void> {
+  return useMutation({
+    mutationFn: () => resendShare(share.id),
+    onSuccess: (shares) => updateCachedShares(share.drift_id, shares),
   });
 }
 

@@ -5,6 +5,8 @@ import {
   type DriftSummary,
   type Recipient,
   recipientsSchema,
+  SHARE_LIMITS,
+  type ShareForm,
   type ShareRequest,
 } from '@domain/drift-share';
 import { type SeaCoverage, seaCoverageSchema } from '@domain/sea-coverage';
@@ -27,8 +29,28 @@ export function fetchShares(driftId: string, signal: AbortSignal): Promise<Drift
   return server.rpc('drift_deliveries', { drift_id: driftId }, driftSharesSchema, { signal });
 }
 
-export function sendShare(request: ShareRequest): Promise<DriftShare[]> {
+function postShare(request: ShareRequest): Promise<DriftShare[]> {
   return server.post('drift-share', request, driftSharesSchema);
+}
+
+/**
+ * Shares `driftId` in batches of at most `SHARE_LIMITS.recipients`, and returns all of the drift's shares.
+ * The server skips duplicates, so a retry after a failed batch sends nothing twice.
+ */
+export async function sendShare(
+  driftId: string,
+  { recipient_ids, message }: ShareForm,
+): Promise<DriftShare[]> {
+  let shares: DriftShare[] = [];
+  for (let offset = 0; offset < recipient_ids.length; offset += SHARE_LIMITS.recipients) {
+    const batch = recipient_ids.slice(offset, offset + SHARE_LIMITS.recipients);
+    shares = await postShare({ drift_id: driftId, recipient_ids: batch, message });
+  }
+  return shares;
+}
+
+export function resendShare(shareId: string): Promise<DriftShare[]> {
+  return postShare({ resend: shareId });
 }
 
 export function fetchSeaCoverage(signal: AbortSignal): Promise<SeaCoverage> {

@@ -26,7 +26,7 @@ export const recipientsSchema = z.array(recipientSchema);
 
 /** The error messages are keys for the app to translate. */
 export const shareFormSchema = z.object({
-  recipient_ids: z.array(idSchema).min(1, 'required').max(SHARE_LIMITS.recipients, 'too_many_recipients'),
+  recipient_ids: z.array(idSchema).min(1, 'required'),
   message: textSchema(SHARE_LIMITS.messageCharacters),
 });
 export type ShareForm = z.infer<typeof shareFormSchema>;

@@ -68,9 +68,7 @@ export function SharePanel({ id, incidentId }: Props): ReactElement {
               chosen.length === 0 ? t('rescueDrift.send') : t('rescueDrift.sendTo', { count: chosen.length })
             }
             busy={share.isPending}
-            onPress={form.handleSubmit((values) =>
-              share.mutate({ drift_id: id, ...values }, { onSuccess: showDrift }),
-            )}
+            onPress={form.handleSubmit((values) => share.mutate(values, { onSuccess: showDrift }))}
           />
         </>
       }

@@ -22,7 +22,7 @@ interface Column {
 
 const COLUMNS: Record<ForecastLayer, Column> = {
   wind: { decimals: 0, width: 84, direction: 'wind_from' },
-  current: { decimals: 1, width: 90, direction: 'current_to' },
+  current: { decimals: 1, width: 106, direction: 'current_to' },
   wave_height: { decimals: 1, width: 92, direction: 'wave_from' },
   wave_period: { decimals: 0, width: 70 },
   wave_energy: { decimals: 1, width: 70 },

@@ -70,12 +70,58 @@ describe('"I’m safe"', () => {
     const first = await sendSos(phone);
     phone.link.add({ mode: 'lose-reply' });
     phone.app.sos.imSafe();
+    await phone.advance(0);
     const second = await sendSos(phone);
 
     expect(await recordsOf(mariner)).toMatchObject([
       { id: first, state: 'cancelled' },
       { id: second, state: 'sent' },
     ]);
+  });
+});
+
+describe('a queued "I’m safe" followed by a new SOS', () => {
+  async function queueCancellation() {
+    const { mariner, phone } = await atSea();
+    await sendSos(phone);
+    phone.setAirplaneMode(true);
+    phone.app.sos.imSafe();
+    await phone.advance(0);
+    return { mariner, phone };
+  }
+
+  test('is sent only after the server has confirmed the new SOS', async () => {
+    const { mariner, phone } = await queueCancellation();
+    await sendSos(phone);
+    phone.link.add({ mode: 'offline', only: ALERT_REQUESTS, times: 1 });
+    phone.setAirplaneMode(false);
+    await phone.advance(10 * SECOND);
+
+    const statesAfterReconnect = requestsOf(phone)
+      .slice(1)
+      .map(({ body }) => JSON.parse(body).state);
+    expect(statesAfterReconnect).toEqual(['open', 'open', 'cancelled']);
+    expect(await recordsOf(mariner)).toMatchObject([{ state: 'cancelled' }, { state: 'sent' }]);
+  });
+
+  test('waits during the countdown, and is sent when that is cancelled', async () => {
+    const { mariner, phone } = await queueCancellation();
+    phone.app.sos.press();
+    phone.setAirplaneMode(false);
+    await phone.advance(SECOND);
+    expect(await recordsOf(mariner)).toMatchObject([{ state: 'sent' }]);
+
+    phone.app.sos.cancelCountdown();
+    await phone.advance(0);
+    expect(await recordsOf(mariner)).toMatchObject([{ state: 'cancelled' }]);
+  });
+
+  test('is still shown as unsent after the countdown is cancelled offline', async () => {
+    const { phone } = await queueCancellation();
+    phone.app.sos.press();
+    phone.app.sos.cancelCountdown();
+
+    expect(phone.phase()).toBe('cancelling');
   });
 });
 

@@ -35,7 +35,8 @@ export function ReportDangerScreen({ navigation }: ScreenProps<'ReportDanger'>):
     if (reportId) navigation.replace('Report', { id: reportId });
   }, [navigation, reportId]);
 
-  const send = form.handleSubmit((report) => setReportId(sos.report(report)));
+  const sourceFix = chosen ? null : own;
+  const send = form.handleSubmit((report) => setReportId(sos.report({ ...report, sourceFix })));
   const count = t('report.count', { used: characterCount(note.trim()), limit: LIMITS.noteCharacters });
 
   return (

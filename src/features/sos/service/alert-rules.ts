@@ -22,6 +22,18 @@ export function isUnsentTest(alert: OwnAlert): boolean {
 }
 
 /**
+ * The alerts to send now, oldest first. A queued "I'm safe" is withheld until a newer SOS is confirmed: if the
+ * link dropped between the two requests, everyone would be told "safe" while the mariner needs help.
+ */
+export function selectSendable(alerts: OwnAlert[]): OwnAlert[] {
+  const waiting = alerts.filter(isWaiting);
+  const hasUnconfirmedSos = alerts.some(
+    (alert) => isCountingSos(alert) || (isLiveSos(alert) && alert.sentAt === null),
+  );
+  return hasUnconfirmedSos ? waiting.filter((alert) => alert.safeAt === null) : waiting;
+}
+
+/**
  * The alert with something new for the server. The number also keeps pace with the seconds since the
  * raising, so it still rises after a restart that lost the latest writes.
  */
@@ -111,9 +123,14 @@ export function toRequest(alert: OwnAlert, now: number): AlertRequest {
   return { ...common, kind: 'report', fix, target_type: alert.report.targetType, note: alert.report.note };
 }
 
+/** A new countdown dismisses the previous SOS, but its "I'm safe" stays visible until the server confirms it. */
+function isVisible(alert: OwnAlert): boolean {
+  return !alert.dismissed || phaseOf(alert) === 'cancelling';
+}
+
 export function toView(own: OwnAlert[]): Omit<SosState, 'loaded'> {
   const pressed = own.find((alert) => alert.countdown);
-  const newestFirst = own.filter((alert) => !alert.countdown && !alert.dismissed).reverse();
+  const newestFirst = own.filter((alert) => !alert.countdown && isVisible(alert)).reverse();
   return {
     countdown: pressed?.countdown
       ? {

@@ -7,7 +7,7 @@ import { isRefusal, ServerError } from '@/shared/supabase/server-error';
 import { isWaiting, type OwnAlert } from '@/store/own-alert';
 
 import type { AlertBook } from './alert-book';
-import { isLiveSos, revised, toRequest, withProgress } from './alert-rules';
+import { isLiveSos, revised, selectSendable, toRequest, withProgress } from './alert-rules';
 import { GOOD_FIX, gradeOf, type Instruments } from './instruments';
 import type { SosSetup } from './setup';
 
@@ -78,7 +78,7 @@ export function startCourier(setup: SosSetup, book: AlertBook, instruments: Inst
     };
   }
 
-  outbox.carryAlerts(() => book.own().filter(isWaiting).map(toParcel));
+  outbox.carryAlerts(() => selectSendable(book.own()).map(toParcel));
 
   // An SOS that went with no position, or a poor one, does not wait for its minute to correct that.
   book.subscribe(() => {

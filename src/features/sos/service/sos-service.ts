@@ -14,6 +14,8 @@ import { keepWatch } from './watchkeeper';
 
 export interface DangerReport {
   position: LatLon;
+  /** The fix that `position` was copied from, if any. The report keeps its timestamp and accuracy. */
+  sourceFix?: DeviceFix | null;
   targetType: 'person' | 'vessel';
   note: string;
 }
@@ -67,7 +69,7 @@ export function createSosService(setup: SosSetup): SosService {
     outbox.hurryAlerts();
   }
 
-  function cancelCountdown(): void {
+  function discardCountdown(): void {
     const alert = pressed();
     if (alert) book.discard(alert.id);
   }
@@ -80,7 +82,7 @@ export function createSosService(setup: SosSetup): SosService {
   }
 
   function clearTheWay(kind: AlertKind): void {
-    cancelCountdown();
+    discardCountdown();
     // A TEST that arrived beside a real SOS would tell the family that all is well.
     for (const earlier of book.own()) if (earlier.kind === kind || isUnsentTest(earlier)) dismiss(earlier.id);
   }
@@ -98,7 +100,6 @@ export function createSosService(setup: SosSetup): SosService {
 
   return {
     start,
-    cancelCountdown,
     dismiss,
     takeFix: (fix) => void (started && instruments.takeFix(fix)),
     history: book.history,
@@ -112,6 +113,12 @@ export function createSosService(setup: SosSetup): SosService {
       if (sosUnderWay()) return false;
       if (!pressed()) countDown('test');
       return true;
+    },
+
+    cancelCountdown() {
+      discardCountdown();
+      // Sends an "I'm safe" that was withheld during the countdown.
+      void outbox.step();
     },
 
     sendNow() {
@@ -131,10 +138,16 @@ export function createSosService(setup: SosSetup): SosService {
       clearTheWay('sos');
     },
 
-    report({ position, targetType, note }) {
+    report({ position, sourceFix, targetType, note }) {
       const now = clock.now();
-      const place = { lat: position.lat, lon: wrapLongitude(position.lon) };
-      const fix = { ...place, accuracyM: null, speedMs: null, courseDeg: null, at: now };
+      const fix: DeviceFix = {
+        lat: position.lat,
+        lon: wrapLongitude(position.lon),
+        accuracyM: sourceFix?.accuracyM ?? null,
+        speedMs: null,
+        courseDeg: null,
+        at: sourceFix?.at ?? now,
+      };
       const alert = raised({ ...draft('report'), fix, report: { targetType, note } }, now);
       dispatch(alert);
       return alert.id;

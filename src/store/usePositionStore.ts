@@ -6,6 +6,8 @@ import { clock } from '@/shared/device/clock';
 import { betterFix, type DeviceFix } from '@/shared/device/fix';
 import { location } from '@/shared/device/location';
 import type { LocationAccess } from '@/shared/device/location-types';
+import { openLocationSettings } from '@/shared/device/phone-settings';
+import { warn } from '@/shared/warn';
 
 interface PositionState {
   /** The best fix that any part of the app has seen. It may be old: show its age. */
@@ -31,6 +33,14 @@ function refreshAccess(): void {
 
 export function askForLocation(level: 'while_in_use' | 'always'): Promise<LocationAccess> {
   return location.ask(level).then(keepAccess);
+}
+
+/** Prompts for the permission `level`, or opens the system settings where a prompt cannot fix `access`. */
+export function allowLocation(access: LocationAccess, level: 'while_in_use' | 'always'): void {
+  const canPrompt = access.canAskAgain && access.servicesEnabled && access.precise;
+  (canPrompt ? askForLocation(level) : openLocationSettings(access)).catch(
+    warn('Could not ask for location'),
+  );
 }
 
 /** The permission, read again whenever the user comes back, perhaps from the phone's settings. */

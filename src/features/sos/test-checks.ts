@@ -100,8 +100,10 @@ export function shoreChecks({ t }: Wording, { health }: AlertStatus): Check[] {
   return [running('console', health.console_on_watch), running('sweep', health.sweep_running), ...senders];
 }
 
-export function locationCheck({ t }: Wording, { level }: LocationAccess): Check {
+export function locationCheck({ t }: Wording, { level, precise, servicesEnabled }: LocationAccess): Check {
   const title = t('testSos.location.name');
+  if (!servicesEnabled) return { title, verdict: 'problem', detail: t('testSos.location.servicesOff') };
+  if (!precise) return { title, verdict: 'problem', detail: t('testSos.location.approximate') };
   if (Platform.OS === 'web' && level === 'always') {
     return { title, verdict: 'unknown', detail: t('testSos.location.browser') };
   }

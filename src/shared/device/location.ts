@@ -16,11 +16,12 @@ const PRECISE = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: f
 async function access(): Promise<LocationAccess> {
   const inUse = await Location.getForegroundPermissionsAsync();
   const servicesEnabled = await Location.hasServicesEnabledAsync();
-  const precise = inUse.ios?.accuracy !== 'reduced' && inUse.android?.accuracy !== 'coarse';
   if (!inUse.granted) {
     const level = inUse.status === 'undetermined' ? 'unasked' : 'denied';
-    return { level, canAskAgain: inUse.canAskAgain, precise, servicesEnabled };
+    return { level, canAskAgain: inUse.canAskAgain, precise: true, servicesEnabled };
   }
+  // The accuracy is meaningful only for a granted permission.
+  const precise = inUse.ios?.accuracy !== 'reduced' && inUse.android?.accuracy !== 'coarse';
   const always = await Location.getBackgroundPermissionsAsync();
   const level = always.granted ? 'always' : 'while_in_use';
   return { level, canAskAgain: always.canAskAgain, precise, servicesEnabled };

@@ -6,8 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useContacts } from '@/features/contacts';
-import { openPhoneSettings } from '@/shared/device/phone-settings';
-import { askForLocation, useLocationAccess } from '@/store/usePositionStore';
+import { allowLocation, useLocationAccess } from '@/store/usePositionStore';
 import { useSessionStore } from '@/store/useSessionStore';
 
 import { MapHint } from './MapHint';
@@ -30,13 +29,23 @@ export function ReadinessHint(): ReactElement | null {
       />
     );
   }
-  if (access?.level === 'denied' || access?.level === 'unasked') {
+  if (access?.level === 'denied' || access?.level === 'unasked' || access?.servicesEnabled === false) {
     return (
       <MapHint
         icon={LocateOff}
         title={t('map.noLocation.title')}
         message={t('map.noLocation.message')}
-        onPress={() => (access.canAskAgain ? askForLocation('always') : openPhoneSettings())}
+        onPress={() => allowLocation(access, 'always')}
+      />
+    );
+  }
+  if (access?.precise === false) {
+    return (
+      <MapHint
+        icon={LocateOff}
+        title={t('map.approximate.title')}
+        message={t('map.approximate.message')}
+        onPress={() => allowLocation(access, 'always')}
       />
     );
   }

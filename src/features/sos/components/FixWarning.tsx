@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '@/shared/components/Notice';
 import { useWording } from '@/shared/i18n/useWording';
-import { useLocationAccess } from '@/store/usePositionStore';
+import { allowLocation, useLocationAccess } from '@/store/usePositionStore';
 
 import type { AgedFix } from '../hooks/useBestFix';
 import { CURRENT_FIX_MS } from '../mayday-script';
-import { allowLocation } from '../service/allow-location';
 
 /** Says why the SOS cannot tell where the boat is now, if it cannot. */
 export function FixWarning({ fix }: { fix: AgedFix | null }): ReactElement | null {
@@ -17,6 +16,17 @@ export function FixWarning({ fix }: { fix: AgedFix | null }): ReactElement | nul
       <Notice
         message={t('sos.noLocation.message')}
         action={{ label: t('sos.noLocation.action'), onPress: () => allowLocation(access, 'while_in_use') }}
+      />
+    );
+  }
+  if (access && (!access.servicesEnabled || !access.precise)) {
+    return (
+      <Notice
+        message={t(access.servicesEnabled ? 'sos.noLocation.approximate' : 'sos.noLocation.servicesOff')}
+        action={{
+          label: t('common.openPhoneSettings'),
+          onPress: () => allowLocation(access, 'while_in_use'),
+        }}
       />
     );
   }

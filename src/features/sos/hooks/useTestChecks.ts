@@ -4,10 +4,9 @@ import { usePushProblem } from '@/features/inbox';
 import { useExplain } from '@/shared/i18n/useExplain';
 import { useWording } from '@/shared/i18n/useWording';
 import type { OwnAlert } from '@/store/own-alert';
-import { useLocationAccess } from '@/store/usePositionStore';
+import { allowLocation, useLocationAccess } from '@/store/usePositionStore';
 
 import { sos } from '../service';
-import { allowLocation } from '../service/allow-location';
 import {
   batteryCheck,
   type Check,

@@ -8,11 +8,21 @@ import { navigator } from '@/shared/navigation/navigator';
 import { useSessionStore } from '@/store/useSessionStore';
 import { useSosStore } from '@/store/useSosStore';
 
+import { emitWindowFocus } from '../../../../dev/device/app-state';
 import { fakeAudio } from '../../../../dev/device/expo-audio';
 import { fakeHaptics } from '../../../../dev/device/expo-haptics';
 import { fakeGps, reading, receive } from '../../../../dev/device/expo-location';
 import { fakeNotifications } from '../../../../dev/device/expo-notifications';
-import { button, happen, heading, launchApp, pass, press, signInEarlier } from '../../../../test/jest/app';
+import {
+  button,
+  describeOnAndroid,
+  happen,
+  heading,
+  launchApp,
+  pass,
+  press,
+  signInEarlier,
+} from '../../../../test/jest/app';
 import { sos } from '../service';
 
 const mockDrawMap = jest.fn();
@@ -28,6 +38,12 @@ async function raise() {
   await press('Send now');
 }
 
+async function startTest() {
+  await launchApp();
+  await happen(() => navigator.navigate('TestSos'));
+  await press('Start the test');
+}
+
 function serverSays(news) {
   const now = new Date().toISOString();
   const { id } = useSosStore.getState().emergency;
@@ -39,7 +55,7 @@ function serverSays(news) {
 beforeEach(async () => {
   mockDrawMap.mockReturnValue(null);
   jest.mocked(Linking.openURL).mockReset().mockResolvedValue(true);
-  Object.assign(fakeGps, { background: 'granted', last: offVigo() });
+  Object.assign(fakeGps, { background: 'granted', precise: true, servicesEnabled: true, last: offVigo() });
   fakeHaptics.reset();
   fakeNotifications.reset();
   await signInEarlier({ vessel_name: 'Gaivota' });
@@ -216,13 +232,37 @@ describe('the emergency', () => {
   });
 });
 
-describe('a test', () => {
-  async function startTest() {
-    await launchApp();
-    await happen(() => navigator.navigate('TestSos'));
-    await press('Start the test');
-  }
+describe.each([
+  [{ servicesEnabled: false }, /^Location is switched off/, 'Switched off on this phone'],
+  [{ precise: false }, /^Precise location is off/, 'Only approximate'],
+])('with location permitted and %j', (gpsSettings, emergencyWarning, testDetail) => {
+  beforeEach(() => void Object.assign(fakeGps, gpsSettings));
 
+  test('the emergency names the setting', async () => {
+    await raise();
+    expect(screen.getByText(emergencyWarning)).toBeVisible();
+  });
+
+  test('a test names the setting', async () => {
+    await startTest();
+    await press('Send now');
+    expect(screen.getByText(testDetail)).toBeVisible();
+  });
+});
+
+describeOnAndroid('an SOS raised with location services disabled', () => {
+  test('starts background updates once they are enabled in the quick settings', async () => {
+    fakeGps.servicesEnabled = false;
+    await raise();
+    expect(fakeGps.updates).toBeNull();
+
+    fakeGps.servicesEnabled = true;
+    await happen(emitWindowFocus);
+    expect(fakeGps.updates).toMatchObject({ options: { timeInterval: 5000 } });
+  });
+});
+
+describe('a test', () => {
   test('dials nobody, and offers to mend a missing permission', async () => {
     fakeGps.background = 'undetermined';
     await startTest();
@@ -274,4 +314,24 @@ test('a report asks before its note is lost, and is made once at the boat’s po
   expect(await sos.history()).toMatchObject([
     { report: { targetType: 'person', note: 'Swimmer waving' }, fix: { lat: expect.closeTo(42.1807, 3) } },
   ]);
+});
+
+describe('a report while the last fix is 3 hours old', () => {
+  beforeEach(async () => {
+    jest.setSystemTime(Date.now() + 3 * 3600_000);
+    await launchApp();
+    await happen(() => navigator.navigate('ReportDanger'));
+  });
+
+  test('keeps the timestamp and accuracy of that fix by default', async () => {
+    await press('Send report');
+    expect(await sos.history()).toMatchObject([{ fix: { at: fakeGps.last.timestamp, accuracyM: 6 } }]);
+  });
+
+  test('timestamps a typed position with the time of sending', async () => {
+    fireEvent.changeText(screen.getByLabelText(/^Where/), '42.3, -9.1');
+    await press('Send report');
+    const [{ fix, raisedAt }] = await sos.history();
+    expect(fix).toMatchObject({ lat: 42.3, at: raisedAt, accuracyM: null });
+  });
 });

@@ -51,6 +51,8 @@ export const sos = defineText({
     noLocation: {
       message: 'Location is not allowed, so the SOS cannot say where you are now.',
       action: 'Allow location',
+      servicesOff: 'Location is switched off, so the SOS cannot say where you are now.',
+      approximate: 'Precise location is off, so this position may be miles off.',
     },
     told: {
       family: 'Family',
@@ -114,6 +116,8 @@ export const sos = defineText({
     noLocation: {
       message: 'La ubicación no está permitida, así que el SOS no puede decir dónde estás ahora.',
       action: 'Permitir ubicación',
+      servicesOff: 'La ubicación está desactivada, así que el SOS no puede decir dónde estás ahora.',
+      approximate: 'La ubicación exacta está desactivada, así que esta posición puede desviarse millas.',
     },
     told: {
       family: 'Familia',
@@ -177,6 +181,8 @@ export const sos = defineText({
     noLocation: {
       message: 'A localização não está permitida, por isso o SOS não pode dizer onde está agora.',
       action: 'Permitir localização',
+      servicesOff: 'A localização está desligada, por isso o SOS não pode dizer onde está agora.',
+      approximate: 'A localização exata está desligada, por isso esta posição pode errar por milhas.',
     },
     told: {
       family: 'Família',

@@ -9,7 +9,7 @@ import { IconButton } from '@/shared/components/IconButton';
 import { Problem } from '@/shared/components/Problem';
 import { Text } from '@/shared/components/Text';
 import type { DeviceFix } from '@/shared/device/fix';
-import { floatingShadow, PAGE_WIDTH, palette, space } from '@/shared/theme';
+import { floatingShadow, PAGE_WIDTH, palette, space, touch } from '@/shared/theme';
 
 import { useDestinationChange } from '../hooks/useDestination';
 import { PassageFacts } from './PassageFacts';
@@ -26,7 +26,7 @@ export function PassagePanel({ destination, own, compact }: Props): ReactElement
   const { t } = useTranslation();
   const change = useDestinationChange();
   return (
-    <Card style={styles.panel}>
+    <Card style={[styles.panel, compact && styles.compact]}>
       {!compact && (
         <Text variant="strong" role="heading" style={styles.name}>
           {destination.name}
@@ -50,6 +50,8 @@ const styles = StyleSheet.create({
     backgroundColor: palette.white,
     ...floatingShadow,
   },
+  // Stacked on a sea layer's card, the panel reaches the Map's button column on a small screen.
+  compact: { width: 'auto', alignSelf: 'stretch', marginRight: touch.regular + space.sm },
   name: { paddingRight: space.xxl },
   corner: { position: 'absolute', top: 0, right: 0 },
 });

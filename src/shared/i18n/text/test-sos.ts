@@ -112,7 +112,7 @@ export const testSos = defineText({
       late: 'Obtenida, pero no ha llegado al servidor',
       none: 'No se obtuvo. Permite la ubicación y repite a cielo abierto.',
       old: 'Solo una de hace {{duration}}. Repite a cielo abierto.',
-      rough: 'Solo {{accuracy}}. Activa la ubicación precisa.',
+      rough: 'Solo {{accuracy}}. Activa la ubicación exacta.',
     },
     battery: {
       name: 'Batería',

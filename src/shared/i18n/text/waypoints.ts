@@ -64,10 +64,10 @@ export const waypoints = defineText({
     },
     passage: {
       bearing: 'Demora verdadera',
-      eta: 'Llegada {{time}} · {{duration}} a {{knots}} nudos',
-      stopped: 'Parado: sin hora de llegada',
-      no_speed: 'Velocidad desconocida: sin hora de llegada',
-      old_fix: 'Desde tu posición de {{age}}: sin hora de llegada',
+      eta: 'ETA {{time}} · {{duration}} a {{knots}} nudos',
+      stopped: 'Parado: sin ETA',
+      no_speed: 'Velocidad desconocida: sin ETA',
+      old_fix: 'Desde tu posición de {{age}}: sin ETA',
       noPosition:
         'Sin demora ni distancia hasta que el teléfono tenga posición. Comprueba el permiso de ubicación.',
       caution: 'La línea es directa. No tiene en cuenta la costa, los bajos ni el tráfico.',
@@ -101,10 +101,10 @@ export const waypoints = defineText({
     },
     passage: {
       bearing: 'Azimute verdadeiro',
-      eta: 'Chegada {{time}} · {{duration}} a {{knots}} nós',
-      stopped: 'Parado: sem hora de chegada',
-      no_speed: 'Velocidade desconhecida: sem hora de chegada',
-      old_fix: 'Da sua posição de {{age}}: sem hora de chegada',
+      eta: 'ETA {{time}} · {{duration}} a {{knots}} nós',
+      stopped: 'Parado: sem ETA',
+      no_speed: 'Velocidade desconhecida: sem ETA',
+      old_fix: 'Da sua posição de {{age}}: sem ETA',
       noPosition:
         'Sem azimute nem distância até o telefone ter posição. Verifique a permissão de localização.',
       caution: 'A linha é direta. Não tem em conta a costa, os baixios nem o tráfego.',

@@ -199,3 +199,33 @@ test(
     await clearTheSea();
   },
 );
+
+test('the waiting button scrolls a long queue back to the top', { tag: ALONE }, async ({ openConsole }) => {
+  await clearTheSea();
+  await storm(30);
+  const { page } = await openConsole();
+  const firstCard = queueOf(page).getByText('Vessel 29');
+  await firstCard.hover();
+  await page.mouse.wheel(0, 2000);
+  await expect(firstCard).not.toBeInViewport();
+
+  await page.getByRole('button', { name: /^Waiting: / }).click();
+  await expect(firstCard).toBeInViewport();
+  await clearTheSea();
+});
+
+test(
+  'an incident lists its six nearest vessels, and the rest on request',
+  { tag: ALONE },
+  async ({ openConsole }) => {
+    await clearTheSea();
+    for (const distanceNm of [8, 3, 1, 7, 5, 2, 6, 4]) await vesselAt(northOf(SPOT, distanceNm));
+    const sos = await raise(await createPerson(), { fix: fixAt(SPOT) });
+    const { page } = await openConsole({ path: incidentPath(sos) });
+    const rows = page.getByRole('group', { name: 'Nearby skipper' });
+    await expect(rows).toHaveText([/1\.0 NM/, /2\.0 NM/, /3\.0 NM/, /4\.0 NM/, /5\.0 NM/, /6\.0 NM/]);
+
+    await button(page, 'Show 2 more').click();
+    await expect(rows).toHaveCount(8);
+  },
+);

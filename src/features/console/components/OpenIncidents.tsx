@@ -21,6 +21,7 @@ export function OpenIncidents(): ReactElement {
   const { data } = useQueue();
   const stopped = useQueueStopped();
   const search = useDesk((desk) => desk.search);
+  const queueResetCount = useDesk((desk) => desk.queueResetCount);
   const all = data?.incidents ?? [];
   const found = findIncidents(all, search);
 
@@ -40,7 +41,7 @@ export function OpenIncidents(): ReactElement {
           hint={search ? t('desk.search.shown', { found: found.length, all: all.length }) : undefined}
         />
       )}
-      <IncidentList key={search} incidents={found} blank={blank} />
+      <IncidentList key={`${queueResetCount} ${search}`} incidents={found} blank={blank} />
     </>
   );
 }

@@ -12,6 +12,8 @@ import { useFormat } from '@/shared/i18n/useFormat';
 import { palette } from '@/shared/theme';
 
 import { useServerNow } from '../hooks/useQueue';
+import { sortVesselsByDistance } from '../service/sort-vessels';
+import { ExpandableRowGroup } from './ExpandableRowGroup';
 import { ToldRow } from './ToldRow';
 
 const UNTOLD = { icon: BellOff, iconColor: palette.muted };
@@ -21,8 +23,7 @@ export function PeopleTold({ detail }: { detail: IncidentDetail }): ReactElement
   const format = useFormat();
   const now = useServerNow();
   const { contacts, fix: scene } = detail;
-  const range = ({ fix }: ToldVessel): number => (fix && scene ? distanceNm(scene, fix) : Number.MAX_VALUE);
-  const vessels = [...detail.vessels].sort((a, b) => range(a) - range(b));
+  const vessels = sortVesselsByDistance(detail);
 
   function whereabouts({ fix }: ToldVessel): string | null {
     if (!fix || !scene) return null;
@@ -56,17 +57,22 @@ export function PeopleTold({ detail }: { detail: IncidentDetail }): ReactElement
           })}
         </RowGroup>
       )}
-      <RowGroup title={t('incident.vessels')}>
-        {vessels.length === 0 && <Row title={t('incident.noVessels')} {...UNTOLD} />}
-        {vessels.map((vessel) => (
-          <ToldRow
-            key={vessel.user_id}
-            title={format.line(vessel.vessel_name, vessel.name)}
-            delivery={vessel.delivery}
-            lines={[whereabouts(vessel), vessel.phone && formatPhone(vessel.phone)]}
-          />
-        ))}
-      </RowGroup>
+      {vessels.length === 0 ? (
+        <RowGroup title={t('incident.vessels')}>
+          <Row title={t('incident.noVessels')} {...UNTOLD} />
+        </RowGroup>
+      ) : (
+        <ExpandableRowGroup title={t('incident.vessels')}>
+          {vessels.map((vessel) => (
+            <ToldRow
+              key={vessel.user_id}
+              title={format.line(vessel.vessel_name, vessel.name)}
+              delivery={vessel.delivery}
+              lines={[whereabouts(vessel), vessel.phone && formatPhone(vessel.phone)]}
+            />
+          ))}
+        </ExpandableRowGroup>
+      )}
     </>
   );
 }

@@ -9,12 +9,12 @@ import { Button } from '@/shared/components/Button';
 import { LoadingCards } from '@/shared/components/LoadingCards';
 import { Notice } from '@/shared/components/Notice';
 import { Problem } from '@/shared/components/Problem';
-import { RowGroup } from '@/shared/components/RowGroup';
 import { useFormat } from '@/shared/i18n/useFormat';
 import { space } from '@/shared/theme';
 
 import { useIncidentWords } from '../hooks/useIncidentWords';
 import { useResendShare, useShares } from '../hooks/useShares';
+import { ExpandableRowGroup } from './ExpandableRowGroup';
 import { ToldRow } from './ToldRow';
 
 /** Sending again cannot give someone a phone. */
@@ -63,13 +63,13 @@ export function ShareStates({ driftId }: { driftId: string }): ReactElement {
       {error ? <Problem error={error} onRetry={() => void refetch()} /> : !data && <LoadingCards count={1} />}
       {data?.length === 0 && <Notice tone="navy" message={t('rescueDrift.notShared')} />}
       {data && data.length > 0 && (
-        <RowGroup title={t('rescueDrift.sharedWith')}>
+        <ExpandableRowGroup title={t('rescueDrift.sharedWith')}>
           {[...data]
             .sort((a, b) => Number(needsResend(b)) - Number(needsResend(a)))
             .map((share) => (
               <ShareRow key={share.id} share={share} />
             ))}
-        </RowGroup>
+        </ExpandableRowGroup>
       )}
     </>
   );

@@ -8,6 +8,8 @@ interface Desk {
   list: 'open' | 'closed';
   /** Narrows the list, but never the chart or the alarm. */
   search: string;
+  /** Part of the open list's React key. Incrementing it remounts the list, scrolled to the top. */
+  queueResetCount: number;
   /** What fills the side panel. A poll never changes it, so a click cannot land on another incident. */
   panel: 'incident' | 'driftForm' | 'drift' | 'share' | null;
   incidentId: string | null;
@@ -29,6 +31,7 @@ export const useDesk = create<Desk>(() => ({
   ...NOTHING_OPEN,
   list: 'open',
   search: '',
+  queueResetCount: 0,
   drafts: {},
   recipients: {},
 }));
@@ -37,7 +40,8 @@ const { setState, getState, getInitialState } = useDesk;
 
 export const deskActions = {
   showList: (list: Desk['list']): void => setState({ list }),
-  showWholeQueue: (): void => setState({ list: 'open', search: '' }),
+  showWholeQueue: (): void =>
+    setState(({ queueResetCount }) => ({ list: 'open', search: '', queueResetCount: queueResetCount + 1 })),
   search: (search: string): void => setState({ search }),
   showIncident: (incidentId: string): void =>
     setState({ ...NOTHING_OPEN, panel: 'incident', incidentId, lastIncidentId: incidentId }),

@@ -6,11 +6,15 @@ import { useDriftShapes } from '@/features/drift';
 import { type ChartMarker, type ChartProps, type ChartView, markersInSight } from '@/shared/chart';
 import { useFormat } from '@/shared/i18n/useFormat';
 
+import { sortVesselsByDistance } from '../service/sort-vessels';
 import { deskActions, useDesk } from './useDesk';
 import { useIncident } from './useIncident';
 import { useIncidentWords } from './useIncidentWords';
 import { useQueue } from './useQueue';
 import { useRescueDrift, useRescueDrifts } from './useRescueDrifts';
+
+/** Only the nearest vessels are labelled, since a fleet's labels would cover the drift. */
+const MAX_VESSEL_LABELS = 6;
 
 type DeskShapes = Required<Pick<ChartProps, 'markers' | 'lines' | 'areas' | 'fit'>> & {
   demo: boolean;
@@ -56,9 +60,11 @@ export function useDeskShapes(view: ChartView | undefined): DeskShapes {
   }
 
   const others = queue.filter(({ id }) => id !== incidentId).flatMap(incidentMarker);
-  const vessels = (detail?.vessels ?? []).flatMap(({ user_id, name, vessel_name, fix }): ChartMarker[] =>
-    fix ? [{ id: user_id, kind: 'vessel', position: fix, label: vessel_name ?? name }] : [],
-  );
+  const sortedVessels = detail ? sortVesselsByDistance(detail) : [];
+  const vessels = sortedVessels.flatMap(({ user_id, name, vessel_name, fix }, index): ChartMarker[] => {
+    const label = index < MAX_VESSEL_LABELS ? (vessel_name ?? name) : undefined;
+    return fix ? [{ id: user_id, kind: 'vessel', position: fix, label }] : [];
+  });
   const scene = [...(incident ? incidentMarker(incident) : []), ...vessels];
   // On this chart red is an incident, so a drift's start looks like its other hours.
   const hours = course.markers.map((marker, index, { length }): ChartMarker => ({

@@ -12,6 +12,7 @@ export const desk = defineText({
     },
     goToWaiting: 'Waiting: {{name}}',
     moreWaiting: 'and {{more}} more',
+    showMore: 'Show {{hiddenCount}} more',
     search: {
       label: 'Find by name, vessel or phone',
       shown: 'Showing {{found}} of {{all}}',
@@ -108,6 +109,7 @@ export const desk = defineText({
     },
     goToWaiting: 'En espera: {{name}}',
     moreWaiting: 'y {{more}} más',
+    showMore: 'Mostrar {{hiddenCount}} más',
     search: {
       label: 'Buscar nombre, barco o teléfono',
       shown: 'A la vista: {{found}} de {{all}}',
@@ -207,6 +209,7 @@ export const desk = defineText({
     },
     goToWaiting: 'Em espera: {{name}}',
     moreWaiting: 'e mais {{more}}',
+    showMore: 'Mostrar mais {{hiddenCount}}',
     search: {
       label: 'Procurar nome, barco ou telefone',
       shown: 'A mostrar {{found}} de {{all}}',

@@ -10,11 +10,13 @@ begin
   create extension if not exists pg_cron with schema pg_catalog;
   create extension if not exists pg_net with schema extensions;
 
+  -- pg_net starts no request until its previous batch has ended, so timeout_milliseconds is below the 10 s interval.
+  -- The function continues after the timeout.
   perform cron.schedule('sweep', '10 seconds', $job$
     select net.http_post(
       url := rtrim(project.decrypted_secret, '/') || '/functions/v1/sweep',
       headers := jsonb_build_object('Content-Type', 'application/json', 'Authorization', 'Bearer ' || bearer.decrypted_secret),
-      timeout_milliseconds := 60000
+      timeout_milliseconds := 8000
     )
     from vault.decrypted_secrets project, vault.decrypted_secrets bearer
     where project.name = 'project_url' and bearer.name = 'sweep_secret'

@@ -64,8 +64,9 @@ export async function startSupabase({ wipe }: StackOptions): Promise<RunningStac
 
 /** Supabase, with the SMTP server and the push fake that its functions send to, and the fake store. */
 export async function startStack(options: StackOptions): Promise<RunningStack> {
+  const { bindAddress } = await findSupabaseCli();
   // The senders' ports are taken first, so that a second run is refused before it can wipe the first's data.
-  const senders = await startSenders();
+  const senders = await startSenders(bindAddress);
   const stops = [senders.stop];
   async function stop(): Promise<void> {
     await closeDatabase();

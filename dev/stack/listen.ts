@@ -9,14 +9,14 @@ export interface Listening {
   close(): Promise<void>;
 }
 
-/** Listens on loopback, on any free port if none is given. */
-export async function listen(server: Server, port = 0): Promise<Listening> {
+/** Listens on `address` and `port`. Port 0 selects any free port. */
+export async function listen(server: Server, port = 0, address = LOOPBACK): Promise<Listening> {
   const sockets = new Set<Socket>();
   server.on('connection', (socket) => {
     sockets.add(socket.setNoDelay());
     socket.once('close', () => sockets.delete(socket));
   });
-  await once(server.listen(port, LOOPBACK), 'listening').catch((cause: unknown) => {
+  await once(server.listen(port, address), 'listening').catch((cause: unknown) => {
     throw new Error(`Port ${port} is in use: stop the other run, or set VIGIAMAR_PORT to a free port.`, {
       cause,
     });

@@ -19,6 +19,8 @@ export interface SupabaseAddress {
 export interface SupabaseCli {
   /** The name by which functions reach this computer. */
   hostFromFunctions: string;
+  /** The address that a server must bind to accept connections from functions. */
+  bindAddress: string;
   /** Starts, or restarts, with the current functions and their settings, and applies new migrations. */
   start(): Promise<void>;
   /** The same, on an empty database. */
@@ -61,6 +63,7 @@ function processCli(port: number): SupabaseCli {
   const run = (...args: string[]): Promise<string> => supabase([...args, '--port', String(port)]);
   return {
     hostFromFunctions: LOOPBACK,
+    bindAddress: LOOPBACK,
     start: async () => void (await run('start')),
     reset: async () => void (await run('db', 'reset')),
     stop: async () => void (await run('stop')),
@@ -77,7 +80,7 @@ function dockerCli(port: number): SupabaseCli {
     SUPABASE_PROJECT_ID: `vigiamar-${port}`,
     SUPABASE_API_PORT: String(port),
     SUPABASE_DB_PORT: String(port + 1),
-    SUPABASE_INBUCKET_PORT: String(port + 3),
+    SUPABASE_LOCAL_SMTP_PORT: String(port + 3),
   };
   const run = (...args: string[]): Promise<string> => supabase(args, overrides);
   const restartThen = async (...args: string[]): Promise<void> => {
@@ -87,8 +90,10 @@ function dockerCli(port: number): SupabaseCli {
   };
   return {
     hostFromFunctions: 'host.docker.internal',
-    start: () => restartThen('migration', 'up', '--local'),
-    reset: () => restartThen('db', 'reset', '--local'),
+    // On Linux that name resolves to the bridge gateway. Docker Desktop forwards it to loopback.
+    bindAddress: process.platform === 'linux' ? '0.0.0.0' : LOOPBACK,
+    start: () => restartThen('migration', 'up'),
+    reset: () => restartThen('db', 'reset'),
     stop: async () => void (await run('stop')),
     async address() {
       const status = JSON.parse(await run('status', '-o', 'json'));
@@ -111,10 +116,10 @@ export async function readAuthMail({ authMail }: SupabaseAddress): Promise<AuthM
   }
   const reply = await fetch(`${authMail.mailpitUrl}/api/v1/messages?limit=500`);
   const { messages } = (await reply.json()) as {
-    messages: { To: { Address: string }[]; Subject: string; Snippet: string }[];
+    messages: { To: { Address: string }[]; Subject: string }[];
   };
-  return messages.reverse().flatMap(({ To, Subject, Snippet }) => {
-    const code = /\b\d{6}\b/.exec(Snippet)?.[0];
+  return messages.reverse().flatMap(({ To, Subject }) => {
+    const code = /\b\d{6}\b/.exec(Subject)?.[0];
     return code ? [{ to: To[0].Address, subject: Subject, code }] : [];
   });
 }

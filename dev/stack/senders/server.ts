@@ -38,7 +38,7 @@ async function answer(channels: Channels, request: IncomingMessage): Promise<Jso
   }
 }
 
-export async function startSenders(): Promise<RunningStack> {
+export async function startSenders(bindAddress: string): Promise<RunningStack> {
   const channels: Channels = { mail: new Channel(), push: new Channel() };
   const server = createServer({ keepAliveTimeout: 0 }, async (request, response) => {
     const { status, body } = await answer(channels, request).catch((error: unknown) => ({
@@ -48,8 +48,9 @@ export async function startSenders(): Promise<RunningStack> {
     response.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(body));
   });
 
-  const http = await listen(server, ports().senders);
-  const smtp = await listen(createSmtpServer(channels.mail), ports().smtp).catch(async (error: unknown) => {
+  const http = await listen(server, ports().senders, bindAddress);
+  const smtpServer = createSmtpServer(channels.mail);
+  const smtp = await listen(smtpServer, ports().smtp, bindAddress).catch(async (error: unknown) => {
     await http.close();
     throw error;
   });

@@ -11,7 +11,7 @@ import { dataOf } from '../server';
 import { type Finding, ok, problem, warning } from './finding';
 
 const NO_SUCH_RPC = 'PGRST202';
-const PUSH_MIGRATIONS = 'Run `supabase db push`.';
+const PUSH_MIGRATIONS = 'Run `supabase db push --remote`.';
 
 export async function examineDatabase(server: SupabaseClient): Promise<DatabaseCheckup> {
   const reply = await server.rpc('database_checkup');

@@ -11,7 +11,7 @@ const projectThatAnswers = (answer) =>
 
 test('an empty project is told to push the migrations', async () => {
   const empty = projectThatAnswers(() => Response.json({ code: 'PGRST202' }, { status: 404 }));
-  await expect(examineDatabase(empty)).rejects.toThrow('supabase db push');
+  await expect(examineDatabase(empty)).rejects.toThrow('supabase db push --remote');
 });
 
 test('a function that is missing, gated or crashing is named', async () => {

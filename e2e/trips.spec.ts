@@ -1,12 +1,12 @@
-import { button, createPerson, expect, field, linkContact, OFF_VIGO, sql, test, text } from './support';
+import { button, createPerson, expect, field, linkContact, sql, test, text } from './support';
 import { loseSignal } from './support/sea';
-import { holdStop, installFakeClock, tripBanner } from './support/trips';
+import { holdStop, installFakeClock, OFF_NAZARE, tripBanner } from './support/trips';
 
 const readTripRow = async (account) => (await sql('select * from trips where user_id = $1', [account.id]))[0];
 
 test('the form rejects invalid input, then starts a trip with a new contact', async ({ openApp, t }) => {
   const contact = await createPerson();
-  const { page, account } = await openApp();
+  const { page, account } = await openApp({ position: OFF_NAZARE });
   await button(page, t('settings.title')).click();
   await page.getByRole('radio', { name: '15 min' }).click();
   await button(page, t('common.back')).click();
@@ -40,7 +40,11 @@ test('the form rejects invalid input, then starts a trip with a new contact', as
 test('a trip started offline survives a reload, and uploads through to its end', async ({ openApp, t }) => {
   const mariner = await createPerson({ default_interval_s: 900 });
   await linkContact(mariner, await createPerson());
-  const { page, context, moveTo } = await openApp({ as: mariner, prepare: installFakeClock });
+  const { page, context, moveTo } = await openApp({
+    as: mariner,
+    position: OFF_NAZARE,
+    prepare: installFakeClock,
+  });
   const banner = tripBanner(page, t);
   await button(page, t('trip.start')).click();
   await expect(page.getByRole('checkbox')).toBeChecked();
@@ -48,7 +52,7 @@ test('a trip started offline survives a reload, and uploads through to its end',
   await button(page, t('trip.start')).click();
   await expect(banner).toContainText(`${t('trip.unseen')} · ${t('trip.waiting', { count: 1 })}`);
 
-  await moveTo({ ...OFF_VIGO, lat: 42.25 });
+  await moveTo({ ...OFF_NAZARE, lat: 39.65 });
   await page.clock.setSystemTime(Date.now() + 15 * 60_000);
   await page.reload();
   await expect(banner).toContainText(t('trip.waiting', { count: 2 }));
@@ -61,5 +65,5 @@ test('a trip started offline survives a reload, and uploads through to its end',
   await holdStop(page, t);
   await expect
     .poll(() => readTripRow(mariner))
-    .toMatchObject({ state: 'ended', last_lat: 42.25, last_battery_pct: 64, distance_m: 5560 });
+    .toMatchObject({ state: 'ended', last_lat: 39.65, last_battery_pct: 64, distance_m: 5560 });
 });

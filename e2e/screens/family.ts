@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { minutesAgo, raise } from '../../test/support/alerts';
+import { minutesAgo, raise, sendAlert } from '../../test/support/alerts';
 import { ageTrip, passage, setSail } from '../../test/support/watch';
 import { button, capture, createPerson, linkContact, row, sweep, test, text, waitForMail } from '../support';
 
@@ -40,7 +40,7 @@ test('the Family tab, tracks and the silence mail', async ({ openApp, t }) => {
   await captureTrack('Estrela', 'silent');
   await captureTrack('Brisa', 'ended');
 
-  await raise(active.mariner);
+  const sos = await raise(active.mariner);
   await button(page, t('inbox.seen')).click();
   await button(page, t('common.back')).click();
   await captureTrack('Gaivota', 'sos');
@@ -57,4 +57,7 @@ test('the Family tab, tracks and the silence mail', async ({ openApp, t }) => {
   await page.goto('about:blank');
   await page.setContent(mail.html);
   await capture(page, 'mail', { sizes: [{ width: 390, height: 1200 }] });
+
+  // An open SOS would alert the vessels of later tests.
+  await sendAlert(active.mariner, { ...sos, state: 'cancelled' });
 });

@@ -1,11 +1,11 @@
 import { publishDemoSea } from '../../dev/sea/demo';
+import { ageTrip, setSail } from '../../test/support/watch';
 import {
   button,
   capture,
   createPerson,
   field,
   linkContact,
-  OFF_VIGO,
   rpc,
   serviceClient,
   sql,
@@ -14,7 +14,7 @@ import {
   uniqueEmail,
 } from '../support';
 import { closeSheet, expectDrawn, showLayer } from '../support/sea';
-import { installFakeClock, holdStop, tripBanner } from '../support/trips';
+import { holdStop, installFakeClock, OFF_NAZARE, tripBanner } from '../support/trips';
 
 test.beforeAll(() => publishDemoSea(serviceClient()));
 
@@ -32,7 +32,11 @@ test('from start to stop', async ({ openApp, t, language }) => {
   const mariner = await createPerson({ language, default_interval_s: 300 });
   await linkContact(mariner, await createPerson({ display_name: 'Test contact' }));
   await rpc(mariner, 'invite_contact', { email: uniqueEmail('invited') });
-  const { page, context, moveTo } = await openApp({ as: mariner, prepare: installFakeClock });
+  const { page, context, moveTo } = await openApp({
+    as: mariner,
+    position: OFF_NAZARE,
+    prepare: installFakeClock,
+  });
   await button(page, t('trip.start')).click();
   await field(page, t('trip.aboard')).waitFor();
   await capture(page, 'start');
@@ -48,7 +52,7 @@ test('from start to stop', async ({ openApp, t, language }) => {
   await button(page, t('trip.start')).click();
   for (const leg of [1, 2, 3]) {
     await text(page, t('trip.sent', { age: '' })).waitFor();
-    await moveTo({ lat: OFF_VIGO.lat - 0.004 * leg ** 2, lon: OFF_VIGO.lon - 0.02 * leg });
+    await moveTo({ lat: OFF_NAZARE.lat - 0.004 * leg ** 2, lon: OFF_NAZARE.lon - 0.02 * leg });
     await Promise.all([page.waitForResponse(/report_trip/), page.clock.fastForward('05:00')]);
   }
   await capture(page, 'under-way');
@@ -60,6 +64,9 @@ test('from start to stop', async ({ openApp, t, language }) => {
   await closeSheet(page, t);
 
   await sql(`update contact_links set status = 'revoked' where mariner_id = $1`, [mariner.id]);
+  const watchedMariner = await createPerson({ display_name: 'Weekend sailor' });
+  await linkContact(watchedMariner, mariner);
+  await ageTrip(await setSail(watchedMariner, [mariner.email]), '11 minutes');
   await page.reload();
   await showLayer(page, t, 'wind');
   await expectDrawn(page, 'wind');
@@ -75,6 +82,11 @@ test('from start to stop', async ({ openApp, t, language }) => {
 
   await sql(`update trips set user_id = $2 where user_id = $1`, [mariner.id, (await createPerson()).id]);
   await context.setOffline(false);
-  await text(page, t('trip.refused')).waitFor();
+  await text(page, t('trip.ended.refused')).waitFor();
   await capture(page, 'refused');
+
+  // A trial click fails if the sea panel or a banner covers the button.
+  await page.setViewportSize({ width: 320, height: 568 });
+  await button(page, t('common.retry')).click({ trial: true });
+  await button(page, t('report.name')).click({ trial: true });
 });

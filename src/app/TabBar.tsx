@@ -9,26 +9,31 @@ import { SosButton, useOwnBanners } from '@/features/sos';
 import { AlertBanners } from '@/shared/components/AlertBanners';
 import { Dock } from '@/shared/components/Dock';
 
-function OpenAlerts(): ReactElement {
-  return (
-    <AlertBanners
-      banners={[...useOwnBanners(), ...useIncomingBanners(), ...useWatchBanners(), ...useDriftBanners()]}
-    />
-  );
+interface BannersProps {
+  /** Set on the Family tab, whose list already shows each watched trip's state. */
+  hideTrips?: boolean;
 }
 
-export function Banners(): ReactElement {
+function OpenAlerts({ hideTrips }: BannersProps): ReactElement {
+  const alerts = [...useOwnBanners(), ...useIncomingBanners()];
+  const trips = useWatchBanners();
+  const drifts = useDriftBanners();
+  return <AlertBanners banners={[...alerts, ...(hideTrips ? [] : trips), ...drifts]} />;
+}
+
+export function Banners(props: BannersProps): ReactElement {
   return (
     <ErrorBoundary fallback={null}>
-      <OpenAlerts />
+      <OpenAlerts {...props} />
     </ErrorBoundary>
   );
 }
 
 export function TabBar(props: BottomTabBarProps): ReactElement {
+  const activeTab = props.state.routes[props.state.index].name;
   return (
     <>
-      <Banners />
+      <Banners hideTrips={activeTab === 'Family'} />
       <Dock {...props} centre={<SosButton />} />
     </>
   );

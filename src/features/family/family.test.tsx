@@ -79,6 +79,13 @@ describe('the Family tab', () => {
     expect(names).toEqual(['Overdue skipper', 'Active skipper', 'Ashore skipper']);
   });
 
+  test('shows a silence in the list, without repeating it in a banner', async () => {
+    await openFamilyTab([createVoyage('Lone fisher', { silent: true, fixAgeMinutes: 11 })]);
+
+    expect(screen.getByText(/^No signal since/)).toBeVisible();
+    expect(screen.queryByText('No signal from Lone fisher')).toBeNull();
+  });
+
   test('shows a failed poll as a connection error, not as a silence', async () => {
     await openFamilyTab([createVoyage('Active skipper')]);
     disconnectNetwork();

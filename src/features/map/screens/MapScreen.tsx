@@ -16,6 +16,7 @@ import { IconButton } from '@/shared/components/IconButton';
 import { space } from '@/shared/theme';
 import { useOwnFix } from '@/store/usePositionStore';
 
+import { ControlColumn } from '../components/ControlColumn';
 import { OwnPosition } from '../components/OwnPosition';
 import { PointSheet } from '../components/PointSheet';
 import { ReadinessHint } from '../components/ReadinessHint';
@@ -51,41 +52,43 @@ export function MapScreen(): ReactElement {
         }}
         onPress={setTapped}
       />
-      <View style={[styles.top, { top: insets.top + space.lg }]}>
-        <View style={styles.banners}>
-          <TripControl />
-          <OwnPosition fix={fix} />
-          <ReadinessHint />
-        </View>
-        <View style={styles.buttons}>
-          <IconButton
-            floating
-            icon={Settings}
-            label={t('settings.title')}
-            onPress={() => navigation.navigate('Settings')}
-          />
-          <LayersButton />
-          {fix && (
+      <View style={[StyleSheet.absoluteFill, styles.controls, { top: insets.top }]}>
+        <View style={styles.top}>
+          <ControlColumn style={styles.bannerColumn} contentStyle={styles.banners}>
+            <TripControl />
+            <OwnPosition fix={fix} />
+            <ReadinessHint />
+          </ControlColumn>
+          <ControlColumn contentStyle={styles.buttons}>
             <IconButton
               floating
-              icon={LocateFixed}
-              label={t('map.centre')}
-              onPress={() => chart.current?.centreOn(fix)}
+              icon={Settings}
+              label={t('settings.title')}
+              onPress={() => navigation.navigate('Settings')}
             />
-          )}
-          <IconButton
-            floating
-            icon={TriangleAlert}
-            label={t('report.name')}
-            onPress={() => navigation.navigate('ReportDanger')}
-          />
+            <LayersButton />
+            <IconButton
+              floating
+              icon={TriangleAlert}
+              label={t('report.name')}
+              onPress={() => navigation.navigate('ReportDanger')}
+            />
+            {fix && (
+              <IconButton
+                floating
+                icon={LocateFixed}
+                label={t('map.centre')}
+                onPress={() => chart.current?.centreOn(fix)}
+              />
+            )}
+          </ControlColumn>
         </View>
-      </View>
-      <View style={styles.foot}>
-        {waypoints.destination && (
-          <PassagePanel destination={waypoints.destination} own={fix} compact={Boolean(sea.coloured)} />
-        )}
-        <SeaPanel sea={sea} />
+        <View style={styles.foot}>
+          {waypoints.destination && (
+            <PassagePanel destination={waypoints.destination} own={fix} compact={Boolean(sea.coloured)} />
+          )}
+          <SeaPanel sea={sea} />
+        </View>
       </View>
       {tapped && <PointSheet position={tapped} onClose={() => setTapped(null)} />}
     </View>
@@ -94,23 +97,11 @@ export function MapScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  top: {
-    position: 'absolute',
-    left: space.lg,
-    right: space.lg,
-    flexDirection: 'row',
-    gap: space.md,
-    pointerEvents: 'box-none',
-  },
+  controls: { gap: space.xs, pointerEvents: 'box-none' },
+  top: { flex: 1, flexDirection: 'row', pointerEvents: 'box-none' },
   // Clear of the SOS button, which rises above the tab bar.
-  foot: {
-    position: 'absolute',
-    left: space.lg,
-    right: space.lg,
-    bottom: space.xxl,
-    gap: space.sm,
-    pointerEvents: 'box-none',
-  },
-  banners: { flex: 1, gap: space.sm, pointerEvents: 'box-none' },
-  buttons: { gap: space.md, pointerEvents: 'box-none' },
+  foot: { marginHorizontal: space.lg, marginBottom: space.xxl, gap: space.sm, pointerEvents: 'box-none' },
+  bannerColumn: { flex: 1 },
+  banners: { gap: space.sm, padding: space.lg, paddingRight: space.md / 2 },
+  buttons: { gap: space.md, padding: space.lg, paddingLeft: space.md / 2 },
 });

@@ -25,9 +25,10 @@ export function TripControl(): ReactElement | null {
   const refusal = useOutboxStore(({ failed }) => failed.find(isTripItem));
   const retry = useMutation({ mutationFn: trips.retryRefused });
   if (!loaded) return null;
+  const isEndUnsent = ended !== null && !isConfirmed(ended);
   return (
     <>
-      {ended && !isConfirmed(ended) && (
+      {isEndUnsent && !refusal && (
         <Notice icon={CloudUpload} title={t('trip.ended.title')} message={t('trip.ended.unseen')} />
       )}
       {trip ? (
@@ -40,7 +41,11 @@ export function TripControl(): ReactElement | null {
           style={styles.start}
         />
       )}
-      <Problem title={t('trip.refused')} error={retry.error ?? refusal} onRetry={retry.mutate} />
+      <Problem
+        title={t(isEndUnsent ? 'trip.ended.refused' : 'trip.refused')}
+        error={retry.error ?? refusal}
+        onRetry={retry.mutate}
+      />
     </>
   );
 }

@@ -47,6 +47,7 @@ export const trip = defineText({
     ended: {
       title: 'Trip ended',
       unseen: 'Family cannot see that yet. Keep the app open until you have signal.',
+      refused: 'Family cannot see that the trip ended',
     },
     refused: 'Part of the trip was refused',
     sheet: {
@@ -145,6 +146,7 @@ export const trip = defineText({
     ended: {
       title: 'Travesía terminada',
       unseen: 'Tu familia aún no lo ve. Deja la app abierta hasta tener cobertura.',
+      refused: 'Tu familia no ve que la travesía terminó',
     },
     refused: 'Se rechazó parte de la travesía',
     sheet: {
@@ -247,6 +249,7 @@ export const trip = defineText({
     ended: {
       title: 'Viagem terminada',
       unseen: 'A família ainda não o sabe. Deixe a app aberta até ter rede.',
+      refused: 'A família não vê que a viagem terminou',
     },
     refused: 'Parte da viagem foi recusada',
     sheet: {

@@ -4,6 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
 import { replaceAnswer } from '@/shared/hooks/useSavedQuery';
+import { queryClient } from '@/shared/query';
 import { useTripStore } from '@/store/useTripStore';
 
 import { emitWindowFocus, setAppState } from '../../../dev/device/app-state';
@@ -44,6 +45,15 @@ async function changePhoneSettings(fakeDevice, settings) {
   await happen(() => setAppState('active'));
 }
 
+function updateDefaultInterval(default_interval_s) {
+  return happen(() =>
+    queryClient.setQueriesData({ queryKey: ['profile'] }, (profile: object) => ({
+      ...profile,
+      default_interval_s,
+    })),
+  );
+}
+
 async function pickReturnTime(timestamp) {
   await press(/Choose/);
   if (Platform.OS === 'ios') {
@@ -80,6 +90,21 @@ describe('the form', () => {
     await press('Start trip');
 
     expect(fakeGps.updates.options.timeInterval).toBe(300_000);
+  });
+
+  test('follows a default interval that is updated while it is open', async () => {
+    await updateDefaultInterval(900);
+    await press('Start trip');
+
+    expect(useTripStore.getState().trip.intervalS).toBe(900);
+  });
+
+  test('keeps a chosen interval when the default is updated', async () => {
+    await happen(() => fireEvent.press(screen.getByRole('radio', { name: '15 s' })));
+    await updateDefaultInterval(900);
+    await press('Start trip');
+
+    expect(useTripStore.getState().trip.intervalS).toBe(15);
   });
 
   test('promises no reminder when notifications are denied', async () => {

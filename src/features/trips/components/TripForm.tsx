@@ -4,7 +4,7 @@ import type { TripInterval } from '@domain/profile';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import Navigation from 'lucide-react-native/icons/navigation';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { Controller, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -39,12 +39,17 @@ export function TripForm({ contacts, intervalS }: Props): ReactElement {
   const hasActiveTrip = useTripStore(({ trip }) => trip !== null);
   const linked = contacts.map(({ link_id }) => link_id);
   const stillLinked = (ids: string[]): string[] => ids.filter((id) => linked.includes(id));
-  const { control, handleSubmit, getValues, setValue } = useForm({
+  const { control, handleSubmit, getValues, setValue, resetField } = useForm({
     resolver: zodResolver(tripFormSchema),
     defaultValues: { contactIds: stillLinked(lastChosen ?? linked), intervalS, returnAt: '', aboard: '' },
   });
   const { errors, dirtyFields } = useFormState({ control });
   const begin = useMutation({ mutationFn: trips.begin });
+
+  // The form opens with the cached profile, whose default interval may then be updated.
+  useEffect(() => {
+    if (!dirtyFields.intervalS) resetField('intervalS', { defaultValue: intervalS });
+  }, [intervalS, dirtyFields.intervalS, resetField]);
 
   function submit(): void {
     setValue('contactIds', stillLinked(getValues('contactIds')));

@@ -7,21 +7,24 @@ const NAVY = '#16263F';
 const APP_ID = process.env.APP_ID || 'org.vigiamar.app';
 const androidGoogleMapsApiKey = process.env.ANDROID_MAPS_KEY || undefined;
 
-const LOCATION_PROMPTS = {
+const PERMISSION_PROMPTS = {
   en: {
     NSLocationWhenInUseUsageDescription: 'Your position shows on the chart and goes with your SOS.',
     NSLocationAlwaysAndWhenInUseUsageDescription:
       'During a trip or an SOS, your position keeps reaching your family and the rescue team with the screen off.',
+    NSPhotoLibraryAddUsageDescription: 'A drift that you choose to save is added to your photos.',
   },
   es: {
     NSLocationWhenInUseUsageDescription: 'Tu posición se muestra en la carta y se envía con tu SOS.',
     NSLocationAlwaysAndWhenInUseUsageDescription:
       'Durante una travesía o un SOS, tu posición sigue llegando a tu familia y al equipo de rescate con la pantalla apagada.',
+    NSPhotoLibraryAddUsageDescription: 'La deriva que elijas guardar se añade a tus fotos.',
   },
   pt: {
     NSLocationWhenInUseUsageDescription: 'A sua posição aparece na carta e segue com o seu SOS.',
     NSLocationAlwaysAndWhenInUseUsageDescription:
       'Durante uma viagem ou um SOS, a sua posição continua a chegar à família e à equipa de salvamento com o ecrã desligado.',
+    NSPhotoLibraryAddUsageDescription: 'A deriva que escolher guardar é adicionada às suas fotografias.',
   },
 };
 
@@ -33,11 +36,17 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/images/icon.png',
-  locales: Object.fromEntries(Object.entries(LOCATION_PROMPTS).map(([language, ios]) => [language, { ios }])),
+  locales: Object.fromEntries(
+    Object.entries(PERMISSION_PROMPTS).map(([language, ios]) => [language, { ios }]),
+  ),
   ios: {
     bundleIdentifier: APP_ID,
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      // "Save Image" in the share sheet needs this key. Without it, iOS can terminate the app.
+      NSPhotoLibraryAddUsageDescription: PERMISSION_PROMPTS.en.NSPhotoLibraryAddUsageDescription,
+    },
   },
   android: {
     package: APP_ID,
@@ -54,9 +63,9 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission: LOCATION_PROMPTS.en.NSLocationWhenInUseUsageDescription,
+        locationWhenInUsePermission: PERMISSION_PROMPTS.en.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission:
-          LOCATION_PROMPTS.en.NSLocationAlwaysAndWhenInUseUsageDescription,
+          PERMISSION_PROMPTS.en.NSLocationAlwaysAndWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         motionUsagePermission: false,
         isIosBackgroundLocationEnabled: true,
@@ -74,7 +83,7 @@ const config: ExpoConfig = {
       { icon: './assets/images/notification-icon.png', color: NAVY, sounds: ['./assets/sounds/siren.wav'] },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-localization', { supportedLocales: Object.keys(LOCATION_PROMPTS) }],
+    ['expo-localization', { supportedLocales: Object.keys(PERMISSION_PROMPTS) }],
     ['react-native-maps', { androidGoogleMapsApiKey }],
     './plugins/with-android-http-client',
   ],

@@ -87,9 +87,9 @@ describe('iOS', () => {
     expect(readPlist('Info.plist').UIBackgroundModes.sort()).toEqual(['audio', 'location']);
   });
 
-  test('asks for location, and for no other private thing', () => {
+  test('declares only the location and add-to-photos permissions', () => {
     const asked = Object.keys(readPlist('Info.plist')).filter((key) => key.endsWith('UsageDescription'));
-    expect(asked.sort()).toEqual(PROMPTS);
+    expect(asked.sort()).toEqual([...PROMPTS, 'NSPhotoLibraryAddUsageDescription']);
   });
 
   test.each(PROMPTS)('words %s in Spanish, English and Portuguese', (key) => {
@@ -99,6 +99,16 @@ describe('iOS', () => {
       );
       expect(readPlist('Info.plist').CFBundleLocalizations).toContain(language);
     }
+  });
+
+  test.each([
+    ['es', 'fotos'],
+    ['en', 'photos'],
+    ['pt', 'fotografias'],
+  ])('localizes the add-to-photos prompt in %s', (language, expectedWord) => {
+    expect(read(`ios/Vigiamar/Supporting/${language}.lproj/InfoPlist.strings`)).toMatch(
+      new RegExp(`NSPhotoLibraryAddUsageDescription = "[^"]*${expectedWord}`),
+    );
   });
 
   test('may receive pushes that break through a Focus', () => {

@@ -229,3 +229,13 @@ test(
     await expect(rows).toHaveCount(8);
   },
 );
+
+test('the chart shows 10 NM around an incident, however near its vessels are', async ({ openConsole }) => {
+  const position = { lat: 30, lon: -30 };
+  await vesselAt(northOf(position, 1));
+  const neighbour = await raise(await createPerson(), { fix: fixAt(northOf(position, -9.5)) });
+  const sos = await raise(await createPerson(), { fix: fixAt(position) });
+  const { page } = await openConsole({ path: incidentPath(sos) });
+  await expect(page.getByText('Timeline')).toBeVisible();
+  await expect(page.getByTestId(`chart-marker-${neighbour.id}`)).toBeInViewport();
+});

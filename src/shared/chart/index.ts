@@ -3,7 +3,7 @@ export { removeBaseTiles } from './base/source';
 export { Chart } from './Chart';
 export { markersInSight } from './markers-in-sight';
 export { PositionPicker } from './PositionPicker';
-export { tilesInView } from './projection';
+export { getSurroundings, tilesInView } from './projection';
 export { TrackChart } from './TrackChart';
 export type {
   ChartArea,

@@ -1,4 +1,4 @@
-import { type LatLon, wrapLongitude } from '@domain/geo';
+import { type LatLon, RADIANS_PER_DEGREE, wrapLongitude } from '@domain/geo';
 import { clamp, latitudeAt, worldX, worldY } from '@domain/mercator';
 
 import type { Camera, ChartView, Inset, Size, Tile } from './types';
@@ -8,6 +8,7 @@ export const MAX_ZOOM = 15;
 /** Near enough to read a ría, far enough to keep a coast in sight. */
 export const HOME_ZOOM = 10;
 const CLOSEST_FRAME_ZOOM = 12;
+const SURROUNDINGS_RADIUS_NM = 10;
 const FRAME_MARGIN = 40;
 const TILE_POINTS = 256;
 
@@ -30,6 +31,16 @@ function longitudeBand(points: readonly LatLon[]): { west: number; width: number
 export function cameraOn({ lat, lon }: LatLon, zoom: number, { top = 0, bottom = 0 }: Inset = {}): Camera {
   const shift = (bottom - top) / 2 / (TILE_POINTS * 2 ** zoom);
   return { centre: { lat: latitudeAt(worldY(lat) + shift), lon: wrapLongitude(lon) }, zoom };
+}
+
+/** Returns two corners of the box `SURROUNDINGS_RADIUS_NM` around a position. Fitting them shows a nearby coast. */
+export function getSurroundings({ lat, lon }: LatLon): LatLon[] {
+  const latOffset = SURROUNDINGS_RADIUS_NM / 60;
+  const lonOffset = latOffset / Math.cos(lat * RADIANS_PER_DEGREE);
+  return [
+    { lat: lat - latOffset, lon: lon - lonOffset },
+    { lat: lat + latOffset, lon: lon + lonOffset },
+  ];
 }
 
 /** Shows all of one or more points. */

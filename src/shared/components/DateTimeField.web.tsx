@@ -48,7 +48,7 @@ export function DateTimeField<Values extends FieldValues, Parsed>({
       autoComplete="off"
       autoCorrect={false}
       maxLength={80}
-      hint={at && format.line(`${format.date(at)} ${format.time(at)}`, format.utc(at))}
+      hint={at && format.line(`${format.date(at)} ${format.time(at)}`, format.utcMinute(at))}
       invalid={reading.ok ? invalid : t(`dateTime.problems.${reading.problem}`)}
       accessory={
         optional && value ? (

@@ -3,7 +3,13 @@ import type { Incident } from '@domain/console';
 import { lineEnd } from '@domain/drift-course';
 
 import { useDriftShapes } from '@/features/drift';
-import { type ChartMarker, type ChartProps, type ChartView, markersInSight } from '@/shared/chart';
+import {
+  type ChartMarker,
+  type ChartProps,
+  type ChartView,
+  getSurroundings,
+  markersInSight,
+} from '@/shared/chart';
 import { useFormat } from '@/shared/i18n/useFormat';
 
 import { sortVesselsByDistance } from '../service/sort-vessels';
@@ -76,6 +82,7 @@ export function useDeskShapes(view: ChartView | undefined): DeskShapes {
 
   const framed = [
     ...(panel === null ? others : scene).map(({ position }) => position),
+    ...(incident?.fix ? getSurroundings(incident.fix) : []),
     ...(course.fit?.points ?? []),
   ];
   return {

@@ -47,7 +47,7 @@ export function useDayWords(drift: DriftRun, utc?: boolean): DayWords[] {
       period: format.line(
         format.day(end),
         index === 0 ? t('drift.between', hours) : t('drift.until', hours),
-        utc && format.utc(end),
+        utc && format.utcMinute(end),
       ),
     };
     if (from === point && index === 0)
@@ -90,7 +90,7 @@ export function useFactWords(drift: DriftRun, utc?: boolean): FactWords {
   const dayTime = (at: string): string => `${format.day(at)} ${format.time(at)}`;
   const end = lineEnd(drift).t;
   return {
-    outcome: format.line(t(`drift.outcomes.${drift.outcome}`), dayTime(end), utc && format.utc(end)),
+    outcome: format.line(t(`drift.outcomes.${drift.outcome}`), dayTime(end), utc && format.utcMinute(end)),
     outcomeNote: t(`drift.outcomeNotes.${drift.outcome}`),
     caption: areaCaption(drift, language),
     data: drift.data.map(({ field, name, imported_at }) => ({

@@ -1,5 +1,5 @@
 import { isOpen } from '@domain/alert';
-import { distanceNm, type LatLon, trueBearing } from '@domain/geo';
+import { distanceNm, trueBearing } from '@domain/geo';
 import type { ReceivedAlert } from '@domain/inbox';
 import { NEARBY_RANGE_NM } from '@domain/limits';
 import { formatBearing } from '@domain/notation';
@@ -10,7 +10,7 @@ import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 
-import { Chart } from '@/shared/chart';
+import { Chart, getSurroundings } from '@/shared/chart';
 import { Row } from '@/shared/components/Row';
 import { RowGroup } from '@/shared/components/RowGroup';
 import type { DeviceFix } from '@/shared/device/fix';
@@ -21,11 +21,6 @@ import { radius } from '@/shared/theme';
 import { LastPosition } from './LastPosition';
 
 const MARKERS = { sos: 'incident', test: 'test', report: 'report' } as const;
-
-/** 10 NM each way, since a dot with no coast in sight tells nothing. */
-function surroundings({ lat, lon }: LatLon): LatLon[] {
-  return [-10, 10].map((miles) => ({ lat: lat + miles / 60, lon }));
-}
 
 interface Props {
   alert: ReceivedAlert;
@@ -51,7 +46,7 @@ export function Whereabouts({ alert, own }: Props): ReactElement {
               own={own}
               markers={[{ id, kind: isOpen(alert.state) ? MARKERS[kind] : 'ended', position: fix, label }]}
               lines={near ? [{ id: 'bearing', kind: 'bearing', points: [own, fix] }] : []}
-              fit={{ key: `${fix.at} ${near}`, points: near ? [own, fix] : surroundings(fix) }}
+              fit={{ key: `${fix.at} ${near}`, points: near ? [own, fix] : getSurroundings(fix) }}
             />
           </View>
         </ErrorBoundary>

@@ -65,7 +65,7 @@ export function createFormat(t: TFunction, language: Language): Format {
     date: (at) => local(at, 'd MMM yyyy'),
     when: (at) => local(at, isToday(at) ? 'HH:mm' : 'EEE d MMM HH:mm'),
     utc: (at) => format(at, "HH:mm:ss 'UTC'", { in: tz('UTC') }),
-    utcMinute: (at) => format(at, "HH:mm 'UTC'", { in: tz('UTC') }),
+    utcMinute: (at) => format(at, "HH:mm\u00a0'UTC'", { in: tz('UTC') }),
     miles: (nm) => t('common.miles', { distance: number(nm, nm < 100 ? 1 : 0) }),
     accuracy: (metres) => `±${Math.round(metres)} m`,
     battery: (percent) => (percent === null ? t('common.batteryUnknown') : t('common.battery', { percent })),

@@ -7,8 +7,13 @@ const RUNNERS = [
   { name: 'Jest', folders: ['src'], command: ['jest', '--testNamePattern'] },
   {
     name: 'Vitest',
-    folders: ['test', 'supabase/functions', 'tools'],
+    folders: ['test/server', 'supabase/functions', 'tools'],
     command: ['vitest', 'run', '--reporter', 'verbose', '--hideSkippedTests', '--testNamePattern'],
+  },
+  {
+    name: 'Jest (background task)',
+    folders: ['test/pocket'],
+    command: ['jest', '--config', 'jest.pocket.config.js', '--testNamePattern'],
   },
   { name: 'Playwright', folders: ['e2e'], command: ['playwright', 'test', '--grep'] },
 ];

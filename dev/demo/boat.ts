@@ -3,7 +3,7 @@ import type { LatLon } from '@domain/geo';
 
 import { startPhone } from '../phone';
 import { startBackdatedTrip } from '../phone/backdated-trip';
-import { type Account, rpc } from '../stack';
+import { type Account, rpc, sql } from '../stack';
 import { repeat, type Stop } from '../stack/timers';
 
 const POSITION_UPDATE_INTERVAL_MS = 5000;
@@ -20,6 +20,9 @@ export async function startSimulatedBoat(
   mariner: Account,
   { aboard, initialTrack, getPosition }: BoatOptions,
 ): Promise<Stop> {
+  // A backdated start does not end the previous run's trip, which would then raise a silence alert.
+  await sql(`delete from trips where user_id = $1 and state <> 'ended'`, [mariner.id]);
+
   const { contacts } = await rpc<ContactList>(mariner, 'list_contacts');
   const contactIds = contacts.map(({ link_id }) => link_id);
   const phone = await startPhone(mariner, { realTime: true });

@@ -39,7 +39,7 @@ export async function seedCast(): Promise<Cast> {
     demoAccount('mariner', (profile) => createWithPhone({ ...profile, vessel_name: 'Demo boat' })),
     demoAccount('family', createWithPhone),
     demoAccount('vessel', (profile) => createWithPhone({ ...profile, vessel_name: 'Demo trawler' })),
-    demoAccount('sailor', (profile) => createPerson({ ...profile, vessel_name: 'Demo sloop' })),
+    demoAccount('sailor', (profile) => createWithPhone({ ...profile, vessel_name: 'Demo sloop' })),
     demoAccount('operator', createOperator),
   ]);
   await linkContact(mariner, family);

@@ -10,7 +10,7 @@ create table public.profiles (
   role text not null default 'mariner' check (role in ('mariner', 'operator')),
   plan text not null default 'free' check (plan in ('free', 'pro', 'pro_plus')),
   plan_expires_at timestamptz,
-  trial_ends_at timestamptz not null default now() + interval '14 days',
+  trial_ends_at timestamptz not null default now() + 14 * interval '24 hours',
   disclaimer_accepted_at timestamptz,
   -- The first signed-in call with a confirmed address. Until then anyone may have typed that address.
   confirmed_at timestamptz,

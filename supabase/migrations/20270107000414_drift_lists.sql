@@ -30,7 +30,7 @@ language sql stable set search_path = '' as $$
     where d.owner_id = reader.id and (
       reader.role = 'operator'
       or l.drifts_per_day is distinct from 0
-        and d.created_at > coalesce(now() - make_interval(days => l.history_days), '-infinity')
+        and d.created_at > coalesce(now() - l.history_days * interval '24 hours', '-infinity')
     )
   ) seen (id, at)
   group by seen.id

@@ -7,6 +7,5 @@ import { server, session } from '@/shared/supabase/client';
 import { createOutbox } from './outbox';
 
 export type { OutboxState, Queue } from './outbox';
-export type { ItemKind, QueuedItem } from './routine-items';
 
 export const outbox = createOutbox({ clock, database, server, session, onReconnect, onForegroundChange });

@@ -15,8 +15,6 @@ import { useTripStore } from '@/store/useTripStore';
 
 import { createSosService } from './sos-service';
 
-export type { DangerReport } from './sos-service';
-
 const REMINDER_ID = 'sos-not-sent';
 
 export const sos = createSosService({

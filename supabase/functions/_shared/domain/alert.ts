@@ -15,7 +15,6 @@ export function isOpen(state: AlertState): boolean {
 }
 
 export const targetTypeSchema = z.enum(['self', 'person', 'vessel']);
-export type TargetType = z.infer<typeof targetTypeSchema>;
 
 /** Only `rescued` and `false_alarm` mean that nobody is in danger. `handed_over` is to a rescue centre. */
 export const CLOSE_REASONS = [
@@ -69,4 +68,3 @@ export const alertSummarySchema = alertProgressSchema.extend({
   /** Null for a nearby vessel, and once the account is deleted. */
   mariner: z.object({ id: idSchema, name: z.string(), phone: z.string().nullable() }).nullable(),
 });
-export type AlertSummary = z.infer<typeof alertSummarySchema>;

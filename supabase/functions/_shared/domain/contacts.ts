@@ -12,7 +12,6 @@ export const emailSchema = z
   .regex(z.regexes.email, 'invalid_email');
 
 export const inviteFormSchema = z.object({ email: emailSchema });
-export type InviteForm = z.infer<typeof inviteFormSchema>;
 
 /** The other person of a link. A pending one has only an address. */
 export const contactSchema = z.object({

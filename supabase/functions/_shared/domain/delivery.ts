@@ -4,7 +4,6 @@ import { instantSchema } from './wire.ts';
 
 /** `sent` means handed to the gateway or the mail server. Only `opened` means that someone saw it. */
 export const deliveryStateSchema = z.enum(['queued', 'sent', 'failed', 'not_configured', 'opened']);
-export type DeliveryState = z.infer<typeof deliveryStateSchema>;
 
 export const deliveryProblemSchema = z.enum([
   /** The server has no push gateway, or no SMTP server. */
@@ -18,7 +17,6 @@ export const deliveryProblemSchema = z.enum([
   /** The notice no longer applied when its turn came. */
   'withdrawn',
 ]);
-export type DeliveryProblem = z.infer<typeof deliveryProblemSchema>;
 
 /** One notice by one channel. A queued one with a problem is being retried. */
 export const channelDeliverySchema = z.object({

@@ -11,7 +11,6 @@ export const MIN_DRIFT_HOURS = 6;
 export const MAX_DRIFT_HOURS = 72;
 
 export const driftOutcomeSchema = z.enum(['complete', 'ashore', 'no_data']);
-export type DriftOutcome = z.infer<typeof driftOutcomeSchema>;
 
 /** Why a drift was not run. None of them counts against the daily limit. */
 export const DRIFT_REFUSALS = [

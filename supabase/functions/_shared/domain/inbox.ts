@@ -21,7 +21,6 @@ export const inboxNoticeSchema = z.object({
   about_name: z.string().nullable(),
   created_at: instantSchema,
 });
-export type InboxNotice = z.infer<typeof inboxNoticeSchema>;
 
 /** Newest first: every open alert, those that ended within a day, and the last hour's tests. */
 export const inboxSchema = z.object({

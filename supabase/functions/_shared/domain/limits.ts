@@ -14,4 +14,3 @@ export const LIMITS = {
 } as const;
 
 export const NEARBY_RANGE_NM = 20;
-export const NEARBY_FIX_AGE_MINUTES = 15;

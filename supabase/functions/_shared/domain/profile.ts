@@ -40,7 +40,6 @@ export const profileFormSchema = z.object({
   phone: phoneSchema,
   vessel_name: textSchema(LIMITS.nameCharacters),
 });
-export type ProfileForm = z.infer<typeof profileFormSchema>;
 
 /** The argument of `update_profile`. An empty phone or vessel name clears it. */
 export type ProfileChanges = Partial<

@@ -44,4 +44,3 @@ export const tripReceiptSchema = z.object({
   /** How many of the chosen contacts are still linked. */
   contacts: z.int(),
 });
-export type TripReceipt = z.infer<typeof tripReceiptSchema>;

@@ -3,4 +3,4 @@ export { callAsService, callAsUser, serviceClient } from './database.ts';
 export { Refused } from './refused.ts';
 export { requireBearer } from './secret.ts';
 export { afterReply, serve } from './serve.ts';
-export { appLink, requiredSetting, setting } from './settings.ts';
+export { appLink, setting } from './settings.ts';

@@ -47,7 +47,6 @@ export const catalogueRowSchema = z.object({
   axes: z.object({ lats: axisSchema, lons: axisSchema, times: axisSchema }),
   layouts: z.array(layoutSchema),
 });
-export type CatalogueRow = z.infer<typeof catalogueRowSchema>;
 
 type Axes = Pick<Grid, 'lats' | 'lons' | 'times'>;
 

@@ -6,6 +6,8 @@ function phone(platform) {
     roots: ['<rootDir>/src'],
     testMatch: ['<rootDir>/src/**/*.test.ts?(x)'],
     testEnvironment: '<rootDir>/test/jest/environment.js',
+    // Local noon on a fixed date, so that no result depends on midnight or daylight saving time.
+    fakeTimers: { now: new Date(2027, 0, 8, 12).getTime() },
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: [
       ...preset.setupFiles,

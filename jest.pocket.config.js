@@ -9,6 +9,8 @@ module.exports = {
   globalTeardown: '<rootDir>/test/pocket/stop-stack.js',
   projects: app.projects.map((phone) => ({
     ...phone,
+    // Fake timers start at the real time, which the server uses.
+    fakeTimers: {},
     roots: ['<rootDir>/test/pocket'],
     testMatch: ['<rootDir>/test/pocket/*.test.ts'],
   })),

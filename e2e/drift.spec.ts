@@ -4,6 +4,7 @@ import { decode } from 'fast-png';
 import { GifReader } from 'omggif';
 
 import { publishDemoSea } from '../dev/sea/demo';
+import { getMiddayTimeZone, waitIfNearUtcMidnight } from '../test/support/calendar';
 import { readKmz } from '../test/support/kmz';
 import { SAMPLE_START_AT } from '../test/support/sample-drift';
 import { shareDrift, storeDrift } from '../test/support/shares';
@@ -41,7 +42,8 @@ test('check 10: a 24 h drift shows as cards by date, and its KMZ has a line of 2
   openApp,
 }) => {
   await publishDemoSea(serviceClient());
-  const { page } = await openApp();
+  const { page } = await openApp({ timeZone: getMiddayTimeZone() });
+  await waitIfNearUtcMidnight();
   await page.getByRole('tab', { name: 'Drift' }).click();
   await button(page, 'Calculate a drift').click();
 

@@ -1,4 +1,5 @@
 import { publishDemoSea } from '../dev/sea/demo';
+import { getMiddayTimeZone } from '../test/support/calendar';
 import { OPEN_WATER, publishFlatSea, removeFlatSeas } from '../test/support/flat-sea';
 import { ALONE, button, callFunction, createPersonOn, expect, serviceClient, test, text } from './support';
 import { closeSheet, drawn, expectDrawn, loseSignal, showLayer, tapTheSea } from './support/sea';
@@ -7,9 +8,7 @@ const HOUR = 3_600_000;
 const HOURS = ['00:00', '03:00', '06:00', '09:00', '12:00', '15:00', '18:00', '21:00'];
 const AGE_BADGE = /^Data from .*\d\d:\d\d$/;
 
-// It is about noon there, so that no test meets midnight.
-const ahead = 12 - new Date().getUTCHours();
-const timeZone = `Etc/GMT${ahead > 0 ? '-' : '+'}${Math.abs(ahead)}`;
+const timeZone = getMiddayTimeZone();
 
 const shownTime = (page) => page.getByTestId('sea-time');
 

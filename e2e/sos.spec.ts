@@ -1,3 +1,4 @@
+import { getMiddayTimeZone } from '../test/support/calendar';
 import {
   ALONE,
   button,
@@ -153,8 +154,8 @@ test(`an SOS with no signal reaches family, a vessel and the rescue team, whose 
       batteryPct: 37,
       profile: { display_name: 'Lone fisher', vessel_name: 'Gaivota' },
     }),
-    openApp(),
-    openApp({ position: southOfIt }),
+    openApp({ timeZone: getMiddayTimeZone() }),
+    openApp({ position: southOfIt, timeZone: getMiddayTimeZone() }),
     openConsole({ profile: { display_name: 'Night operator' } }),
   ]);
   await linkContact(fisher.account, family.account);

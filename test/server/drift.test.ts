@@ -2,17 +2,25 @@ import { randomUUID } from 'node:crypto';
 
 import { TZDate } from '@date-fns/tz';
 import { addDays, startOfDay } from 'date-fns';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { driftRunSchema } from '@domain/drift';
 import { distanceMetres } from '@domain/geo';
 
 import { formulaGrid } from '../../dev/sea/formula-grid';
-import { callFunction, createOperator, createPerson, serviceClient, sql } from '../../dev/stack';
+import {
+  callFunction,
+  createOperator,
+  createPerson,
+  createPersonOn,
+  serviceClient,
+  sql,
+} from '../../dev/stack';
 import { evenAxis } from '../../supabase/functions/_shared/sea/axis.ts';
 import { DAY_MS } from '../../supabase/functions/_shared/sea/series.ts';
 import { publish } from '../../tools/sea/publish';
 import { refusalOf } from '../support/alerts';
+import { getMiddayTimeZone, waitIfNearUtcMidnight } from '../support/calendar';
 import { removeSeaData } from '../support/published-sea';
 
 const inDays = (days) => new Date(Date.now() + days * DAY_MS).toISOString();
@@ -31,12 +39,6 @@ beforeAll(async () => {
   ]);
 });
 afterAll(removeSeaData);
-
-async function subscriber(plan, profile = {}) {
-  const person = await createPerson(profile);
-  await sql(`update profiles set plan = $2, trial_ends_at = now() where id = $1`, [person.id, plan]);
-  return person;
-}
 
 const request = (changes = {}) => ({
   id: randomUUID(),
@@ -72,12 +74,14 @@ test('a run is computed, names its data and is kept for its owner', async () => 
 });
 
 describe('the daily limit', () => {
+  beforeEach(waitIfNearUtcMidnight);
+
   test.each([
     ['free', 0, 'drift_not_in_plan'],
     ['pro', 3, 'drift_daily_limit'],
     ['pro_plus', 20, 'drift_daily_limit'],
   ])('of %s is %i under parallel requests', async (plan, limit, code) => {
-    const mariner = await subscriber(plan);
+    const mariner = await createPersonOn(plan);
     expect(await atOnce(limit + 5, mariner)).toEqual([
       ...Array(limit).fill('complete'),
       ...Array(5).fill(code),
@@ -86,7 +90,7 @@ describe('the daily limit', () => {
   });
 
   test('is named in the refusal, and starts again at midnight UTC', async () => {
-    const mariner = await subscriber('pro', { time_zone: 'Pacific/Auckland' });
+    const mariner = await createPersonOn('pro', { time_zone: 'Pacific/Auckland' });
     const backdate = (shift) =>
       sql(`update drift_runs set created_at = date_trunc('day', now(), 'UTC') + $2 where owner_id = $1`, [
         mariner.id,
@@ -100,7 +104,7 @@ describe('the daily limit', () => {
   });
 
   test('does not count refused starts', async () => {
-    const mariner = await subscriber('pro');
+    const mariner = await createPersonOn('pro');
     expect(await Promise.all([-7.5, -14, -18].map((start_lon) => answerTo(mariner, { start_lon })))).toEqual([
       'drift_start_on_land',
       'drift_no_wind',
@@ -110,7 +114,7 @@ describe('the daily limit', () => {
   });
 
   test('counts a repeated request once', async () => {
-    const mariner = await subscriber('pro');
+    const mariner = await createPersonOn('pro');
     const repeated = request();
     expect(await atOnce(5, mariner, repeated)).toEqual(Array(5).fill('complete'));
     expect(await answerTo(mariner, { ...repeated, hours: 12 })).toBe('id_taken');
@@ -122,9 +126,8 @@ test.each([
   ['pro', 0, 3],
   ['pro_plus', -7, 5],
 ])('%s may start from local day %i until day %i', async (plan, first, end) => {
-  // Of these two, the zone that is not near midnight, so that the day cannot turn during the test.
-  const time_zone = new Date().getUTCHours() < 12 ? 'Asia/Dhaka' : 'America/Guatemala';
-  const mariner = await subscriber(plan, { time_zone });
+  const time_zone = getMiddayTimeZone();
+  const mariner = await createPersonOn(plan, { time_zone });
   const midnight = (day) => addDays(startOfDay(TZDate.tz(time_zone)), day).getTime();
   const starts = [midnight(first) - 1000, midnight(first), midnight(end) - 1000, midnight(end)];
   expect(
@@ -140,7 +143,7 @@ test('an operator has no limit, and may start at any time that the data covers',
 });
 
 test('a malformed request is refused and stores nothing', async () => {
-  const mariner = await subscriber('pro');
+  const mariner = await createPersonOn('pro');
   const faults = [
     { hours: 5 },
     { hours: 73 },

@@ -6,6 +6,7 @@ import { pointTableSchema, tileReplySchema } from '@domain/sea-conditions';
 import { forecastTimes } from '@/features/sea/forecast-times';
 
 import { callFunction, createPersonOn, rpc } from '../../dev/stack';
+import { getMiddayTimeZone } from '../support/calendar';
 import { OPEN_WATER, publishFlatSea, removeFlatSeas } from '../support/flat-sea';
 import { locate, rangeOf, readPicture } from '../support/sea-tiles';
 
@@ -14,12 +15,8 @@ const { tile } = locate(OPEN_WATER, 9);
 const iso = (time) => new Date(time).toISOString();
 
 async function onPlan(plan) {
-  // Far from their own midnight, whenever this runs.
   const hour = Math.floor(Date.now() / HOUR);
-  const ahead = 12 - (hour % 24);
-  const person = await createPersonOn(plan, {
-    time_zone: `Etc/GMT${ahead > 0 ? '-' : '+'}${Math.abs(ahead)}`,
-  });
+  const person = await createPersonOn(plan, { time_zone: getMiddayTimeZone(hour * HOUR) });
   return { ...person, midnight: (hour - 12) * HOUR };
 }
 

@@ -11,6 +11,8 @@ begin
     select news, alert.id, r.audience, r.user_id, r.link_id,
       case when insists and r.audience = 'contact' then now() + interval '2 minutes' end
     from unnest(recipients) r
+    -- Skips a profile that is being deleted. Its foreign key check would block the alert, and then fail it.
+    where r.user_id is null or exists (select from public.profiles p where p.id = r.user_id for key share skip locked)
     returning id, audience, user_id
   )
   insert into public.deliveries (notice_id, channel)

@@ -18,6 +18,7 @@ import {
   sql,
   sweep,
   uniqueEmail,
+  withConnection,
 } from '../../dev/stack';
 import { addTrack, addWaypoints } from '../../dev/stack/logbook';
 import {
@@ -26,6 +27,7 @@ import {
   family,
   onIncident,
   personWithPhone,
+  pushedKinds,
   raise,
   refusalOf,
   sweepAfter,
@@ -265,4 +267,22 @@ test("deleting an unused login from the dashboard leaves that address's invitati
   expect((await rpc(mariner, 'list_contacts')).contacts).toContainEqual(
     expect.objectContaining({ email: pending }),
   );
+});
+
+test("an SOS reaches the other contacts while one contact's deletion is uncommitted", async () => {
+  const [mariner, deletedContact, otherContact] = await Promise.all([
+    createPerson(),
+    createPerson(),
+    personWithPhone(),
+  ]);
+  await linkContact(mariner, deletedContact);
+  await linkContact(mariner, otherContact);
+
+  await withConnection(async (connection) => {
+    await connection.query('begin');
+    await connection.query('delete from auth.users where id = $1', [deletedContact.id]);
+    await raise(mariner);
+  });
+
+  expect(await pushedKinds(otherContact)).toEqual(['alert_raised']);
 });

@@ -8,7 +8,9 @@ test('the form rejects invalid input, then starts a trip with a new contact', as
   const contact = await createPerson();
   const { page, account } = await openApp({ position: OFF_NAZARE });
   await button(page, t('settings.title')).click();
-  await page.getByRole('radio', { name: '15 min' }).click();
+  const intervalChip = page.getByRole('radio', { name: '15 min' });
+  await intervalChip.click();
+  await expect(intervalChip).toBeChecked();
   await button(page, t('common.back')).click();
 
   await button(page, t('trip.start')).click();

@@ -9,8 +9,8 @@ import { stepsForChecks } from './find-checks';
 const root = mkdtempSync(join(tmpdir(), 'vigiamar-checks-'));
 afterAll(() => rmSync(root, { recursive: true }));
 
-for (const folder of ['src', 'test/server', 'test/pocket', 'supabase/functions', 'tools', 'e2e']) {
-  mkdirSync(join(root, folder), { recursive: true });
+for (const directory of ['src', 'test/server', 'test/pocket', 'supabase/functions', 'tools', 'e2e']) {
+  mkdirSync(join(root, directory), { recursive: true });
 }
 writeFileSync(join(root, 'e2e/plans.spec.ts'), `test('check 1: trial');\ntest.skip('check 8: locked');`);
 writeFileSync(join(root, 'e2e/sea.spec.ts'), `test(\n  'check 12: badge',\n);`);

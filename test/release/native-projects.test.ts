@@ -20,8 +20,8 @@ const isSiren = (path) => read(path) === read(`assets/sounds/${SIREN_SOUND}`);
 // Prebuild writes the two native projects from Expo's own template, and needs neither platform's SDK.
 beforeAll(async () => {
   for (const file of ['app.config.ts', 'package.json']) cpSync(join(PROJECT_ROOT, file), join(project, file));
-  for (const folder of ['assets', 'node_modules', 'plugins'])
-    symlinkSync(join(PROJECT_ROOT, folder), join(project, folder));
+  for (const directory of ['assets', 'node_modules', 'plugins'])
+    symlinkSync(join(PROJECT_ROOT, directory), join(project, directory));
   const expo = join(project, 'node_modules/expo');
   await promisify(execFile)(
     process.execPath,

@@ -150,10 +150,11 @@ test('refused fixes are kept with the refusal code until a retry uploads them', 
   const { mariner, phone, beginTrip, getState, readFixRows } = await setUpPhone();
   await beginTrip();
   await phone.advance(MINUTE);
-  const giveTo = ({ id }) => sql('update trips set user_id = $1 where id = $2', [id, getState().trip.id]);
-  await giveTo(await createPerson());
+  const setTripOwner = ({ id }) =>
+    sql('update trips set user_id = $1 where id = $2', [id, getState().trip.id]);
+  await setTripOwner(await createPerson());
   await phone.advance(2 * MINUTE);
-  await giveTo(mariner);
+  await setTripOwner(mariner);
   await phone.advance(MINUTE);
   expect(getState().failed).toMatchObject([{ code: 'id_taken', count: 2 }]);
 

@@ -137,18 +137,22 @@ test('an import is unseen while it runs, and leaves nothing if it fails', async 
   expect(await everything()).toEqual(before);
 });
 
-test('an import outlives a dropped connection', async ({ onTestFinished }) => {
-  const realFetch = fetch;
-  let uploads = 0;
-  vi.stubGlobal('fetch', async (url, options) => {
-    if (String(url).includes('/grids/') && options.method === 'POST' && ++uploads === 1)
-      throw new TypeError('fetch failed');
-    return realFetch(url, options);
-  });
-  onTestFinished(() => vi.unstubAllGlobals());
-  await importWind(4);
-  expect([uploads, await windsAt([3])]).toEqual([2, [4]]);
-});
+test.for(['/sea_grids', '/grids/', '/publish_sea_import'])(
+  'an import retries a POST to %s whose response is lost',
+  async (urlPart, { onTestFinished }) => {
+    const realFetch = fetch;
+    let requestCount = 0;
+    vi.stubGlobal('fetch', async (url, options) => {
+      const response = await realFetch(url, options);
+      if (String(url).includes(urlPart) && options.method === 'POST' && ++requestCount === 1)
+        throw new TypeError('fetch failed');
+      return response;
+    });
+    onTestFinished(() => vi.unstubAllGlobals());
+    await importWind(4);
+    expect([requestCount, await windsAt([3])]).toEqual([2, [4]]);
+  },
+);
 
 test('prune drops what is old, replaced or abandoned, and keeps the rest', async () => {
   await importWind(1, { time: times(200, 206) });

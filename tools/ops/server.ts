@@ -25,7 +25,7 @@ export async function connect(): Promise<SupabaseClient> {
   return createNodeClient(url, secretKey);
 }
 
-type Reply<Data> = { data: Data; error: null } | { data: unknown; error: { message: string } };
+export type Reply<Data> = { data: Data; error: null } | { data: unknown; error: { message: string } };
 
 /** The data of an SDK reply, or an error that reads "Could not <action>: <cause>." */
 export function dataOf<Data>(reply: Reply<Data>, action: string): Data {

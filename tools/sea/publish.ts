@@ -16,7 +16,7 @@ import {
   SEA_BUCKET,
   SEA_FORMAT,
 } from '../../supabase/functions/_shared/sea/format.ts';
-import { dataOf } from '../ops/server';
+import { dataOf, type Reply } from '../ops/server';
 import { cutChunks, type SourceGrid } from './chunks';
 import { landOfCell } from './coastline';
 import { removeGrids } from './remove';
@@ -24,6 +24,19 @@ import { removeGrids } from './remove';
 const UPLOADS_AT_ONCE = 8;
 /** An import makes thousands of requests, and should outlive a dropped connection. */
 const RETRY_PAUSES_MS = [200, 1000, 4000];
+
+/** Repeats an idempotent request after each of `RETRY_PAUSES_MS` until it succeeds. `action` names it in the error. */
+async function sendWithRetries(
+  action: string,
+  sendRequest: () => PromiseLike<Reply<unknown>>,
+): Promise<void> {
+  for (const pauseMs of RETRY_PAUSES_MS) {
+    const { error } = await sendRequest();
+    if (!error) return;
+    await pause(pauseMs);
+  }
+  dataOf(await sendRequest(), action);
+}
 
 const isoOrNull = (time: number | undefined): string | null =>
   time === undefined ? null : new Date(time).toISOString();
@@ -69,14 +82,10 @@ async function upload(
     cells.size + grids.flatMap((grid) => layoutsFor(grid).flatMap((layout) => chunksOf(grid, layout))).length;
   const started: Promise<unknown>[] = [];
   let done = 0;
-  const put = async (path: string, bytes: ArrayBuffer, tries = 0): Promise<unknown> => {
-    const reply = await bucket.upload(path, bytes, { contentType: 'application/octet-stream', upsert: true });
-    if (!reply.error || tries === RETRY_PAUSES_MS.length) return dataOf(reply, 'store the sea data');
-    await pause(RETRY_PAUSES_MS[tries]);
-    return put(path, bytes, tries + 1);
-  };
   const store = async ([path, bytes]: [string, ArrayBuffer]): Promise<void> => {
-    const stored = put(path, bytes);
+    const stored = sendWithRetries('store the sea data', () =>
+      bucket.upload(path, bytes, { contentType: 'application/octet-stream', upsert: true }),
+    );
     started.push(stored);
     await stored;
     onProgress(++done / total);
@@ -98,10 +107,10 @@ export async function publish(
   const import_id = randomUUID();
   const ids = grids.map(() => randomUUID());
   const rows = grids.map((grid, rank) => ({ ...catalogueEntry(grid), id: ids[rank], import_id, rank }));
-  dataOf(await db.from('sea_grids').insert(rows), 'start the import');
+  await sendWithRetries('start the import', () => db.from('sea_grids').upsert(rows));
   try {
     await upload(db, grids, ids, onProgress);
-    dataOf(await db.rpc('publish_sea_import', { import_id }), 'publish the import');
+    await sendWithRetries('publish the import', () => db.rpc('publish_sea_import', { import_id }));
   } catch (error) {
     await removeGrids(db, ids).catch(() =>
       console.error('Run "sea prune" tomorrow to clear what was uploaded.'),

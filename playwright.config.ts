@@ -10,6 +10,8 @@ export default defineConfig({
   globalSetup: './e2e/support/serve-app.ts',
   reporter: 'list',
   forbidOnly: !!process.env.CI,
+  // A test that passes only on its retry is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   // Tests share one server. `npm test` raises this for those that are not tagged @alone.
   workers: 1,
   fullyParallel: true,

@@ -7,11 +7,11 @@ import { setAppState } from '../../../dev/device/app-state';
 import { fakeGps, reading } from '../../../dev/device/expo-location';
 import { fakeNotifications } from '../../../dev/device/expo-notifications';
 import { button, happen, heading, launchApp, pass, press, signInEarlier } from '../../../test/jest/app';
+import { minutesAgo } from '../../../test/jest/inbox';
 import { layOutChart, setMapsKey } from '../../../test/jest/chart';
 
 jest.useFakeTimers();
 const fetchSpy = jest.spyOn(globalThis, 'fetch');
-const getTimeMinutesAgo = (minutes: number) => new Date(Date.now() - minutes * 60_000).toISOString();
 let accountId: string;
 
 /** `handlers` maps RPC names to their replies. Any other request fails as a network error. */
@@ -20,7 +20,7 @@ function mockRpcs(handlers) {
     const handler = handlers[String(url).split('/').at(-1)];
     if (!handler) throw new TypeError('Network request failed');
     const reply = handler(JSON.parse(String(body)));
-    return reply instanceof Response ? reply : Response.json({ server_time: getTimeMinutesAgo(0), ...reply });
+    return reply instanceof Response ? reply : Response.json({ server_time: minutesAgo(0), ...reply });
   });
 }
 
@@ -34,10 +34,10 @@ const createMariner = (name: string) => ({
 });
 
 function createVoyage(name: string, { fixAgeMinutes = 0, ...overrides } = {}) {
-  const at = getTimeMinutesAgo(fixAgeMinutes);
+  const at = minutesAgo(fixAgeMinutes);
   const trip = {
     id: randomUUID(),
-    started_at: getTimeMinutesAgo(90),
+    started_at: minutesAgo(90),
     ended_at: null,
     expected_return_at: null,
     interval_s: 60,
@@ -72,7 +72,7 @@ describe('the Family tab', () => {
     await openFamilyTab([
       { mariner: createMariner('Ashore skipper'), trip: null },
       createVoyage('Active skipper'),
-      createVoyage('Overdue skipper', { overdue: true, expected_return_at: getTimeMinutesAgo(40) }),
+      createVoyage('Overdue skipper', { overdue: true, expected_return_at: minutesAgo(40) }),
     ]);
 
     const names = screen.getAllByText(/ skipper$/).map(({ children }) => children[0]);
